@@ -1,0 +1,3 @@
+module tillsight
+
+go 1.26.8
