@@ -4,8 +4,6 @@ package bundle
 import (
 	"archive/zip"
 	"bytes"
-	"crypto/sha256"
-	"encoding/json"
 	"fmt"
 	"io"
 
@@ -13,20 +11,16 @@ import (
 	"tillsight/internal/evidence/page"
 )
 
+const checksumLineFormat = "%s  %s\n"
+
 // OpenFileFunc opens an archived file for reading.
 type OpenFileFunc func(file manifest.File) (io.ReadCloser, error)
-
-// Document is a generated file, small enough to hold in memory.
-type Document struct {
-	Name    string
-	Content []byte
-}
 
 // Bundle is a package's ZIP, ready to stream.
 type Bundle struct {
 	contents  manifest.Manifest
 	openFile  OpenFileFunc
-	documents []Document
+	documents []manifest.Document
 }
 
 // New renders the report and manifest.json of contents.
@@ -47,16 +41,16 @@ func New(contents manifest.Manifest, openFile OpenFileFunc) (*Bundle, error) {
 	if err != nil {
 		return nil, err
 	}
-	manifestJSON, err := json.MarshalIndent(contents, "", "  ")
+	manifestDocument, err := contents.EncodeDocument()
 	if err != nil {
-		return nil, fmt.Errorf("encode manifest of package %s: %w", contents.PackageID, err)
+		return nil, err
 	}
-	b.documents = []Document{{Name: "report.html", Content: report}, {Name: "manifest.json", Content: manifestJSON}}
+	b.documents = []manifest.Document{manifest.NewDocument("report.html", report), manifestDocument}
 	return b, nil
 }
 
 // AddDocument includes document in the ZIP and in SHA256SUMS.
-func (b *Bundle) AddDocument(document Document) {
+func (b *Bundle) AddDocument(document manifest.Document) {
 	b.documents = append(b.documents, document)
 }
 
@@ -74,7 +68,7 @@ func (b *Bundle) WriteZIP(output io.Writer) error {
 		if err := b.writeDocument(archive, document); err != nil {
 			return err
 		}
-		fmt.Fprintf(&checksums, "%x  %s\n", sha256.Sum256(document.Content), document.Name)
+		fmt.Fprintf(&checksums, checksumLineFormat, document.SHA256, document.Name)
 	}
 	for _, file := range b.contents.ListFiles() {
 		entry, err := b.createEntry(archive, file.Name, zip.Store)
@@ -85,15 +79,15 @@ func (b *Bundle) WriteZIP(output io.Writer) error {
 			return err
 		}
 		// The hash recorded at archiving, not a new one, so that a change in storage fails the recipient's check.
-		fmt.Fprintf(&checksums, "%s  %s\n", file.SHA256, file.Name)
+		fmt.Fprintf(&checksums, checksumLineFormat, file.SHA256, file.Name)
 	}
-	if err := b.writeDocument(archive, Document{Name: "SHA256SUMS", Content: checksums.Bytes()}); err != nil {
+	if err := b.writeDocument(archive, manifest.NewDocument("SHA256SUMS", checksums.Bytes())); err != nil {
 		return err
 	}
 	return archive.Close()
 }
 
-func (b *Bundle) writeDocument(archive *zip.Writer, document Document) error {
+func (b *Bundle) writeDocument(archive *zip.Writer, document manifest.Document) error {
 	entry, err := b.createEntry(archive, document.Name, zip.Deflate)
 	if err != nil {
 		return err

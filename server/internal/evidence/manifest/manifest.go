@@ -44,8 +44,8 @@ type Transaction struct {
 	ReceiptNumber  *string        `json:"receipt_number"`
 	StartedAt      time.Time      `json:"started_at"`
 	EndedAt        time.Time      `json:"ended_at"`
-	TotalCents     int64          `json:"total_cents"`
-	TaxCents       *int64         `json:"tax_cents"`
+	TotalCents     int32          `json:"total_cents"`
+	TaxCents       *int32         `json:"tax_cents"`
 	Currency       string         `json:"currency"`
 	Lines          []ReceiptLine  `json:"lines"`
 	Tenders        []Tender       `json:"tenders"`
@@ -56,20 +56,20 @@ type Transaction struct {
 // ReceiptLine is one line of the receipt. Qty is a decimal number.
 type ReceiptLine struct {
 	ID                 uuid.UUID `json:"id"`
-	Seq                int       `json:"seq"`
+	Seq                int32     `json:"seq"`
 	Description        string    `json:"description"`
 	Qty                string    `json:"qty"`
-	UnitPriceCents     int64     `json:"unit_price_cents"`
-	UnitPriceMills     *int64    `json:"unit_price_mills"`
-	LineTotalCents     int64     `json:"line_total_cents"`
+	UnitPriceCents     int32     `json:"unit_price_cents"`
+	UnitPriceMills     *int32    `json:"unit_price_mills"`
+	LineTotalCents     int32     `json:"line_total_cents"`
 	Flag               string    `json:"flag"`
-	OriginalPriceCents *int64    `json:"original_price_cents"`
+	OriginalPriceCents *int32    `json:"original_price_cents"`
 }
 
 // Tender is one payment. Change and payouts are negative.
 type Tender struct {
 	Kind        string `json:"kind"`
-	AmountCents int64  `json:"amount_cents"`
+	AmountCents int32  `json:"amount_cents"`
 }
 
 // JournalEvent is one entry of the register journal, timed by the register's clock.
@@ -83,7 +83,7 @@ type JournalEvent struct {
 type Alert struct {
 	Type        string    `json:"type"`
 	RaisedAt    time.Time `json:"raised_at"`
-	AmountCents int64     `json:"amount_cents"`
+	AmountCents int32     `json:"amount_cents"`
 }
 
 // Clip is one camera's archived footage.

@@ -60,13 +60,13 @@ func TestEvidencePageShowsTransactionAsSent(t *testing.T) {
 		"no lines": {func(transaction *manifest.Transaction) { transaction.Lines = nil }, "Receipt No items"},
 		"fuel priced in mills": {func(transaction *manifest.Transaction) {
 			transaction.Lines[0] = manifest.ReceiptLine{
-				Description: "Unleaded", Qty: "12.345", UnitPriceCents: 350, UnitPriceMills: new(int64(3499)), LineTotalCents: 4320,
+				Description: "Unleaded", Qty: "12.345", UnitPriceCents: 350, UnitPriceMills: new(int32(3499)), LineTotalCents: 4320,
 			}
 		}, "12.345 × Unleaded $3.499 each $43.20"},
 		"original price": {func(transaction *manifest.Transaction) {
-			transaction.Lines[0].OriginalPriceCents = new(int64(5000))
+			transaction.Lines[0].OriginalPriceCents = new(int32(5000))
 		}, "$42.99 each, was $50.00"},
-		"zero tax": {func(transaction *manifest.Transaction) { transaction.TaxCents = new(int64(0)) }, "Tax $0.00"},
+		"zero tax": {func(transaction *manifest.Transaction) { transaction.TaxCents = new(int32(0)) }, "Tax $0.00"},
 		"change": {func(transaction *manifest.Transaction) {
 			transaction.Tenders = append(transaction.Tenders, manifest.Tender{Kind: "cash", AmountCents: -410})
 		}, "Cash $20.00 Change -$4.10"},

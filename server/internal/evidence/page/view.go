@@ -29,13 +29,13 @@ func newView(contents manifest.Manifest) *view {
 	return &view{Manifest: contents, Timezone: contents.Store.Timezone, lineDescriptions: lineDescriptions}
 }
 
-func (v *view) FormatAmount(amountCents int64) string {
-	return money.FormatCents(amountCents, v.Transaction.Currency)
+func (v *view) FormatAmount(amountCents int32) string {
+	return money.FormatCents(int64(amountCents), v.Transaction.Currency)
 }
 
 func (v *view) FormatUnitPrice(line manifest.ReceiptLine) string {
 	if line.UnitPriceMills != nil {
-		return money.FormatMills(*line.UnitPriceMills, v.Transaction.Currency)
+		return money.FormatMills(int64(*line.UnitPriceMills), v.Transaction.Currency)
 	}
 	return v.FormatAmount(line.UnitPriceCents)
 }
