@@ -1,6 +1,7 @@
 package spreadsheet
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -15,7 +16,7 @@ func findHeader(text string, columns Columns) ([]string, []record, error) {
 	for _, delimiter := range ",;\t" {
 		records := parseRecords(text, delimiter)
 		for index, record := range records {
-			header := normalizeColumnNames(record.cells)
+			header := columns.normalizeHeader(record.cells)
 			missingColumns := slices.DeleteFunc(slices.Clone(columns.Required), func(name string) bool {
 				return slices.Contains(header, name)
 			})
@@ -43,16 +44,17 @@ func checkUniqueColumns(header []string, columns Columns, rowNumber int) error {
 	return nil
 }
 
-// normalizeColumnNames turns "Time zone" and "time_zone" into "timezone".
-func normalizeColumnNames(cells []string) []string {
+// normalizeHeader turns "Time zone" and "time_zone" into "timezone", and resolves aliases.
+func (c Columns) normalizeHeader(cells []string) []string {
 	names := make([]string, len(cells))
 	for index, cell := range cells {
-		names[index] = strings.Map(func(character rune) rune {
+		name := strings.Map(func(character rune) rune {
 			if !unicode.In(character, unicode.Letter, unicode.Digit) {
 				return -1
 			}
 			return unicode.ToLower(character)
 		}, cell)
+		names[index] = cmp.Or(c.Aliases[name], name)
 	}
 	return names
 }

@@ -25,6 +25,8 @@ var errNotUTF8 = errors.New(`the text is not UTF-8; save the file as "CSV UTF-8"
 type Columns struct {
 	Required []string
 	Optional []string
+	// Aliases maps another header, such as "phonenumber", to its column.
+	Aliases map[string]string
 }
 
 // Row is one non-empty row below the header.
@@ -60,7 +62,7 @@ func ReadRows(file io.Reader, columns Columns, handleRow func(Row) error) error 
 
 	var rowErrors []error
 	for _, record := range records {
-		if err := handleRecord(header, record, handleRow); err != nil {
+		if err := handleRecord(columns, header, record, handleRow); err != nil {
 			// errors.Join puts each cause on its own line, and each line needs the row number.
 			for cause := range strings.SplitSeq(err.Error(), "\n") {
 				rowErrors = append(rowErrors, fmt.Errorf("row %d: %s", record.rowNumber, cause))
@@ -70,11 +72,11 @@ func ReadRows(file io.Reader, columns Columns, handleRow func(Row) error) error 
 	return errors.Join(rowErrors...)
 }
 
-func handleRecord(header []string, record record, handleRow func(Row) error) error {
+func handleRecord(columns Columns, header []string, record record, handleRow func(Row) error) error {
 	switch {
 	case record.parseError != nil:
 		return record.parseError
-	case len(record.cells) == 0 || slices.Equal(normalizeColumnNames(record.cells), header):
+	case len(record.cells) == 0 || slices.Equal(columns.normalizeHeader(record.cells), header):
 		return nil
 	case !utf8.ValidString(strings.Join(record.cells, ",")):
 		return errNotUTF8
