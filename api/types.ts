@@ -1,0 +1,43 @@
+import type { components, operations } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Account = Schemas['Account'];
+export type Alert = Schemas['Alert'];
+export type AlertCount = Schemas['AlertCount'];
+export type AlertPage = Schemas['AlertPage'];
+export type AlertStatus = Schemas['AlertStatus'];
+export type AlertType = Schemas['AlertType'];
+export type Cashier = Schemas['Cashier'];
+export type CashierPage = Schemas['CashierPage'];
+export type CashierStats = Schemas['CashierStats'];
+export type CashierStatsPage = Schemas['CashierStatsPage'];
+export type Clip = Schemas['Clip'];
+export type ClipStatus = Schemas['ClipStatus'];
+export type Credentials = Schemas['Credentials'];
+export type CurrencyAmount = Schemas['CurrencyAmount'];
+export type Device = Schemas['Device'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type EvidencePackage = Schemas['EvidencePackage'];
+export type EvidencePackageInput = Schemas['EvidencePackageInput'];
+export type EvidencePackagePage = Schemas['EvidencePackagePage'];
+export type JournalEvent = Schemas['JournalEvent'];
+export type ReceiptLine = Schemas['ReceiptLine'];
+export type Review = Schemas['Review'];
+export type ReviewInput = Schemas['ReviewInput'];
+export type ReviewPage = Schemas['ReviewPage'];
+export type ReviewScope = Schemas['ReviewScope'];
+export type Session = Schemas['Session'];
+export type Store = Schemas['Store'];
+export type StreamAlert = Schemas['StreamAlert'];
+export type StreamEvent = Schemas['StreamEvent'];
+export type StreamEventPage = Schemas['StreamEventPage'];
+export type Tender = Schemas['Tender'];
+export type Transaction = Schemas['Transaction'];
+export type TransactionPage = Schemas['TransactionPage'];
+export type UserProfile = Schemas['UserProfile'];
+export type Zone = Schemas['Zone'];
+export type ErrorBody = Schemas['Error'];
+export type SignedUrl = Schemas['SignedURL'];
+
+export type QueryParams<Operation extends keyof operations> = NonNullable<operations[Operation]['parameters']['query']>;

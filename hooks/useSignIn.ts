@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorCode, isConnectionError } from '@/api/errors';
+import { createSession } from '@/api/session';
+import type { Credentials } from '@/api/types';
+import { useSessionStore, type SessionEndReason } from '@/store/sessionStore';
+
+export type SignInFailure = SessionEndReason | 'invalidCredentials' | 'tooManyAttempts' | 'noConnection' | 'server';
+
+interface SignIn {
+  signIn: (credentials: Credentials) => void;
+  isPending: boolean;
+  /** Why the last attempt failed or, before any attempt, why the last session ended. */
+  failure: SignInFailure | null;
+}
+
+function classifyError(error: unknown): SignInFailure {
+  if (isConnectionError(error)) return 'noConnection';
+  switch (getErrorCode(error)) {
+    case 'invalid_credentials':
+    case 'invalid_request':
+      return 'invalidCredentials';
+    case 'account_disabled':
+      return 'accountDisabled';
+    case 'too_many_attempts':
+      return 'tooManyAttempts';
+    default:
+      return 'server';
+  }
+}
+
+export function useSignIn(): SignIn {
+  const startSession = useSessionStore((state) => state.startSession);
+  const endReason = useSessionStore((state) => state.endReason);
+  // gcTime 0 drops the mutation, whose variables hold the password, when the form unmounts.
+  const mutation = useMutation({ mutationFn: createSession, onSuccess: (session) => startSession(session), gcTime: 0 });
+
+  const attemptFailure = mutation.isError ? classifyError(mutation.error) : null;
+  return {
+    signIn: mutation.mutate,
+    isPending: mutation.isPending,
+    failure: mutation.isIdle ? endReason : attemptFailure,
+  };
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
+
+import { queryClient } from '@/api/queryClient';
+import '@/locales/i18n';
+
+import { mockApi } from './mockApi';
+
+// Records each store, so that every test starts from the initial state.
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  const stores = [];
+  function createStore(initializer) {
+    stores.push(zustand.create(initializer));
+    return stores.at(-1);
+  }
+  return { ...zustand, stores, create: (initializer) => (initializer ? createStore(initializer) : createStore) };
+});
+
+const { queries, mutations } = queryClient.getDefaultOptions();
+// Garbage collection timers would keep the Jest worker alive.
+queryClient.setDefaultOptions({
+  queries: { ...queries, retryDelay: 0, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+afterEach(async () => {
+  cleanup();
+  jest.requireMock('zustand').stores.forEach((store) => store.setState(store.getInitialState(), true));
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  mockApi.reset();
+  await AsyncStorage.clear();
+});
