@@ -1,0 +1,15 @@
+import { deviceServices, type DeviceServices } from '@/services/deviceServices';
+import { Platform } from 'react-native';
+
+
+import { apiBaseUrl } from './apiBaseUrl';
+import { fakeSecretStorage } from './services/fakeSecretStorage';
+
+const phoneServices: DeviceServices = { ...deviceServices, apiBaseUrl };
+
+const browserServices: DeviceServices = {
+  ...phoneServices,
+  secretStorage: fakeSecretStorage,
+};
+
+export const devServices = Platform.OS === 'web' ? browserServices : phoneServices;
