@@ -4,13 +4,14 @@ import (
 	"errors"
 	"fmt"
 	"net/mail"
-	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
 
 	"github.com/nyaruka/phonenumbers"
 	"golang.org/x/text/unicode/norm"
+
+	"tillsight/internal/spreadsheet"
 )
 
 // The values of user_profiles.role.
@@ -21,21 +22,15 @@ const (
 
 const maxTextLength = 100
 
-var (
-	scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+?\d+$`)
-	decimalSuffixPattern      = regexp.MustCompile(`^(\d+)[.,]00?$`)
-)
-
 // ParsePhone returns text in E.164 form. A number without a country code is read as one of region, such as "US".
 func ParsePhone(text, region string) (string, error) {
 	if text == "" {
 		return "", errors.New("phone is empty")
 	}
-	if scientificNotationPattern.MatchString(text) {
-		return "", fmt.Errorf("phone %q was turned into scientific notation by the spreadsheet, which drops digits; "+
-			"format the column as text and enter the number again", text)
+	if err := checkNotScientific("phone", text); err != nil {
+		return "", err
 	}
-	number, err := phonenumbers.Parse(decimalSuffixPattern.ReplaceAllString(text, "$1"), region)
+	number, err := phonenumbers.Parse(spreadsheet.RemoveNumberFormat(text), region)
 	// The parser drops an extension, and turns other letters into keypad digits.
 	isWellFormed := err == nil && number.GetExtension() == "" &&
 		!strings.ContainsFunc(text, unicode.IsLetter) &&
@@ -55,6 +50,19 @@ func ParsePhoneRegion(text string) (string, error) {
 		return "", errors.New("expected a two-letter country code such as US or GB")
 	}
 	return region, nil
+}
+
+func parseCode(text string) (string, error) {
+	code, err := parseText("code", spreadsheet.RemoveNumberFormat(text))
+	return code, errors.Join(err, checkNotScientific("code", text))
+}
+
+func checkNotScientific(fieldName, text string) error {
+	if spreadsheet.IsScientificNotation(text) {
+		return fmt.Errorf("%s %q was turned into scientific notation by the spreadsheet, which drops digits; "+
+			"format the column as text and enter the value again", fieldName, text)
+	}
+	return nil
 }
 
 // parseText returns text on one line, with single spaces.

@@ -1,6 +1,7 @@
 package provisioning
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -8,8 +9,10 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/unicode/norm"
 
 	"tillsight/internal/postgres"
+	"tillsight/internal/spreadsheet"
 )
 
 // Store is one store of an organization. Code is empty if it has none.
@@ -44,12 +47,12 @@ func loadStoreIndex(ctx context.Context, queries *postgres.Queries, orgID uuid.U
 }
 
 func normalizeName(name string) string {
-	return strings.ReplaceAll(strings.ToLower(collapseSpaces(name)), "’", "'")
+	return strings.ReplaceAll(strings.ToLower(collapseSpaces(norm.NFKC.String(name))), "’", "'")
 }
 
 // normalizeCode makes "0042" equal to "42", because a spreadsheet drops leading zeros.
 func normalizeCode(code string) string {
-	code = strings.TrimPrefix(normalizeName(code), "#")
+	code = spreadsheet.RemoveNumberFormat(strings.TrimPrefix(normalizeName(code), "#"))
 	for len(code) > 1 && code[0] == '0' {
 		code = code[1:]
 	}
@@ -74,6 +77,12 @@ func (i storeIndex) splitReferences(list string, separators ...string) []string 
 	return references
 }
 
+// isCommaSeparatedList reports whether each part of a reference such as "1,205" is a store too.
+func (i storeIndex) isCommaSeparatedList(reference string) bool {
+	parts := strings.Split(reference, ",")
+	return len(parts) > 1 && !slices.ContainsFunc(parts, func(part string) bool { return len(i.findStores(part)) == 0 })
+}
+
 // resolveStoreIDs returns the distinct ids of a list of store codes, names or ids.
 func (i storeIndex) resolveStoreIDs(list string) ([]uuid.UUID, error) {
 	storeIDs := []uuid.UUID{}
@@ -82,7 +91,11 @@ func (i storeIndex) resolveStoreIDs(list string) ([]uuid.UUID, error) {
 		switch stores := i.findStores(reference); {
 		case reference == "":
 		case len(stores) == 0:
-			errs = append(errs, fmt.Errorf("unknown store %q: no store of the organization has this code, name or id", reference))
+			unknownErr := fmt.Errorf("unknown store %q: no store of the organization has this code, name or id", reference)
+			errs = append(errs, cmp.Or(checkNotScientific("store", reference), unknownErr))
+		case i.isCommaSeparatedList(reference):
+			errs = append(errs, fmt.Errorf("ambiguous store %q: it is both one store and a list; "+
+				"use the one store's plain code, or separate the list with semicolons", reference))
 		case len(stores) > 1:
 			errs = append(errs, fmt.Errorf("ambiguous store %q: several stores match; use a unique code or the id", reference))
 		case !slices.Contains(storeIDs, stores[0].ID):

@@ -76,7 +76,7 @@ func (p storeParser) parseStore(input StoreInput) (Store, error) {
 		store.ID, idErr = p.parseID(input.ID)
 	}
 	if input.Code != "" {
-		store.Code, codeErr = parseText("code", input.Code)
+		store.Code, codeErr = parseCode(input.Code)
 	}
 	store.Name, nameErr = parseText("name", input.Name)
 	store.Timezone, timezoneErr = p.parseTimezone(input.Timezone)

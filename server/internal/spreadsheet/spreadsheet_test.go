@@ -96,3 +96,14 @@ func TestEscapeFormulaPrefixesOnlyFormulas(t *testing.T) {
 	require.Equal(t, "'=1+1", spreadsheet.EscapeFormula("=1+1"))
 	require.Equal(t, "Anne-Marie", spreadsheet.EscapeFormula("Anne-Marie"))
 }
+
+func TestRemoveNumberFormatChangesOnlyWholeNumbers(t *testing.T) {
+	t.Parallel()
+	expectedByText := map[string]string{
+		"102.0": "102", "1,205": "1205", "1.205": "1205", "1\u00a0205,00": "1205",
+		"0042": "0042", "101, 102": "101, 102", "1,2": "1,2", "1.5": "1.5", "A.0": "A.0",
+	}
+	for text, expected := range expectedByText {
+		require.Equal(t, expected, spreadsheet.RemoveNumberFormat(text))
+	}
+}
