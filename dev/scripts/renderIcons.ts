@@ -1,10 +1,11 @@
 /** Renders the PNG files in assets/images from logo.svg, whose <rect> is the tile and whose <path> is the glyph. */
-import { readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../assets/images');
+const EVIDENCE_PAGE_LOGO_PATH = path.join(__dirname, '../../server/internal/evidence/page/assets/logo.png');
 
 type IconVariant = {
   fileName: string;
@@ -44,6 +45,8 @@ async function renderIcon({ fileName, svg, sizePixels, scale }: IconVariant): Pr
 async function renderIcons(): Promise<void> {
   const logoSvg = await readFile(path.join(IMAGE_DIRECTORY, 'logo.svg'), 'utf8');
   await Promise.all(listIconVariants(logoSvg).map(renderIcon));
+  // go:embed cannot read files outside the Go module.
+  await copyFile(path.join(IMAGE_DIRECTORY, 'logo.png'), EVIDENCE_PAGE_LOGO_PATH);
 }
 
 void renderIcons();
