@@ -11,3 +11,4 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   response-type-suffix: Result
+  additional-initialisms: [IDs, UTC]

@@ -1,5 +1,6 @@
 -- name: ListCashiers :many
 -- Lists each cashier of store_ids once: under the home store if it is in store_ids, else under a covered store.
+-- Every search term must occur in the name or the POS code.
 WITH store_cashiers AS (
   SELECT DISTINCT ON (cashier_id) cashier_id, store_id FROM (
     SELECT id AS cashier_id, store_id, true AS is_home_store FROM cashiers
@@ -12,7 +13,10 @@ WITH store_cashiers AS (
   -- sort_name is truncated so that it fits in a cursor.
   SELECT c.id, c.name, c.pos_code, sc.store_id, left(lower(unaccent(c.name)), 100)::text AS sort_name
   FROM store_cashiers sc JOIN cashiers c ON c.id = sc.cashier_id
-  WHERE strpos(lower(unaccent(c.name || ' ' || c.pos_code)), lower(unaccent(sqlc.arg(query)::text))) > 0
+  WHERE NOT EXISTS (
+    SELECT FROM unnest(sqlc.arg(search_terms)::text[]) term
+    WHERE strpos(lower(unaccent(c.name || ' ' || c.pos_code)), lower(unaccent(term))) = 0
+  )
 )
 SELECT c.id, c.name, c.pos_code, c.sort_name, s.id AS store_id, s.name AS store_name
 FROM matching_cashiers c JOIN stores s ON s.id = c.store_id

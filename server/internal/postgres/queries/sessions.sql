@@ -13,7 +13,8 @@ RETURNING id;
 -- name: GetSessionUser :one
 -- The session columns are null when the session has ended.
 SELECT sqlc.embed(u), s.created_at AS session_created_at, s.expires_at AS session_expires_at,
-  ARRAY(SELECT a.store_id FROM store_access a WHERE a.user_id = sqlc.arg(user_id)::text)::uuid[] AS permitted_store_ids
+  ARRAY(SELECT a.store_id FROM store_access a WHERE a.user_id = sqlc.arg(user_id)::text ORDER BY a.store_id)::uuid[]
+    AS permitted_store_ids
 FROM user_profiles u
 LEFT JOIN sessions s ON s.user_id = u.id AND s.id = sqlc.arg(session_id)::uuid
 WHERE u.id = sqlc.arg(user_id)::text;

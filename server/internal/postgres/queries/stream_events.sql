@@ -26,11 +26,9 @@ FROM stream_events;
 
 -- name: ListStreamEvents :many
 SELECT * FROM stream_event_details
-WHERE id > sqlc.arg(after_event_id)::bigint AND store_id = ANY(sqlc.arg(store_ids)::uuid[])
+WHERE id > sqlc.arg(after_event_id)::bigint
+  AND (sqlc.arg(all_stores)::boolean OR store_id = ANY(sqlc.arg(store_ids)::uuid[]))
 ORDER BY id LIMIT sqlc.arg(row_limit)::int;
-
--- name: ListStreamEventsOfAllStores :many
-SELECT * FROM stream_event_details WHERE id > sqlc.arg(after_event_id)::bigint ORDER BY id LIMIT sqlc.arg(row_limit)::int;
 
 -- name: PruneStreamEvents :exec
 -- Keeps the last event regardless of its age, because numbering continues from it.

@@ -1,0 +1,56 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+	"slices"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/go-chi/chi/v5"
+	jwtrequest "github.com/golang-jwt/jwt/v5/request"
+	"github.com/google/uuid"
+
+	"tillsight/internal/auth"
+)
+
+type principalKey struct{}
+
+// newAuthenticator returns middleware that requires a session, unless document gives the operation `security: []`.
+func (s *server) newAuthenticator(document *openapi3.T) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+			ctx := r.Context()
+			operation := document.Paths.Value(chi.RouteContext(ctx).RoutePattern()).GetOperation(r.Method)
+			if operation.Security != nil && len(*operation.Security) == 0 {
+				next.ServeHTTP(w, r)
+				return
+			}
+			token, err := jwtrequest.BearerExtractor{}.ExtractToken(r)
+			if err != nil {
+				writeError(w, r, auth.ErrInvalidSession)
+				return
+			}
+			principal, err := s.Auth.Authenticate(ctx, token)
+			if err != nil {
+				writeError(w, r, err)
+				return
+			}
+			getRequestRecord(ctx).userID = principal.User.ID
+			next.ServeHTTP(w, r.WithContext(context.WithValue(ctx, principalKey{}, principal)))
+		})
+	}
+}
+
+// getPrincipal returns the caller of an authenticated operation.
+func getPrincipal(ctx context.Context) auth.Principal {
+	return ctx.Value(principalKey{}).(auth.Principal)
+}
+
+// selectStoreIDs returns the caller's stores, narrowed to requestedIDs when that parameter is present.
+func selectStoreIDs(ctx context.Context, requestedIDs *[]uuid.UUID) []uuid.UUID {
+	permittedIDs := getPrincipal(ctx).StoreIDs
+	if requestedIDs == nil {
+		return permittedIDs
+	}
+	return slices.DeleteFunc(slices.Clone(permittedIDs), func(id uuid.UUID) bool { return !slices.Contains(*requestedIDs, id) })
+}

@@ -1,0 +1,82 @@
+package testutil
+
+import (
+	"context"
+	"encoding/json"
+	"net/http"
+	"strconv"
+	"strings"
+	"testing"
+
+	"github.com/r3labs/sse/v2"
+	"github.com/stretchr/testify/require"
+
+	"tillsight/internal/openapi"
+	"tillsight/internal/stream"
+)
+
+// EventStream is an open GET /alerts/stream response. It reads from the socket only on demand.
+type EventStream struct {
+	// Close disconnects. It also runs when the test ends.
+	Close  func()
+	reader *sse.EventStreamReader
+}
+
+// StreamMessage is one server-sent event.
+type StreamMessage struct {
+	ID   int64
+	Type string
+	Data openapi.StreamEvent
+}
+
+// OpenStream connects with query, which is empty or starts with "?". Reads fail once WaitTimeout has passed.
+func (c *Client) OpenStream(t testing.TB, query string) *EventStream {
+	t.Helper()
+	ctx, cancel := context.WithTimeout(t.Context(), WaitTimeout)
+	t.Cleanup(cancel)
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.BaseURL+"/alerts/stream"+query, nil)
+	require.NoError(t, err)
+	response, err := c.HTTP.Do(request) //nolint:bodyclose // Cancelling ctx closes the connection.
+	require.NoError(t, err)
+	require.Equal(t, http.StatusOK, response.StatusCode)
+	require.Equal(t, "text/event-stream", response.Header.Get("Content-Type"))
+	return &EventStream{Close: cancel, reader: sse.NewEventStreamReader(response.Body, 1<<16)}
+}
+
+// ReadMessage returns the next message, or io.EOF once the server has ended the stream.
+func (s *EventStream) ReadMessage() (StreamMessage, error) {
+	var message StreamMessage
+	block, err := s.reader.ReadEvent()
+	if err != nil {
+		return message, err
+	}
+	fields := map[string]string{}
+	for line := range strings.Lines(string(block)) {
+		name, value, _ := strings.Cut(strings.TrimSpace(line), ": ")
+		fields[name] = value
+	}
+	message.Type = fields["event"]
+	if message.ID, err = strconv.ParseInt(fields["id"], 10, 64); err != nil {
+		return message, err
+	}
+	err = json.Unmarshal([]byte(fields["data"]), &message.Data)
+	return message, err
+}
+
+// RequireMessage returns the next message, which must exist.
+func (s *EventStream) RequireMessage(t testing.TB) StreamMessage {
+	t.Helper()
+	message, err := s.ReadMessage()
+	require.NoError(t, err)
+	return message
+}
+
+// RequireEvent returns the next message that is not a heartbeat.
+func (s *EventStream) RequireEvent(t testing.TB) StreamMessage {
+	t.Helper()
+	for {
+		if message := s.RequireMessage(t); message.Type != stream.TypeHeartbeat {
+			return message
+		}
+	}
+}
