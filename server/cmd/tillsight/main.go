@@ -8,6 +8,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/redis/go-redis/v9/logging"
 	"github.com/spf13/cobra"
 )
 
@@ -15,6 +16,9 @@ func main() {
 	ctx, stopSignalHandling := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// A second signal ends the process at once.
 	context.AfterFunc(ctx, stopSignalHandling)
+
+	// go-redis would write plain-text lines into the JSON log. The job runner logs the same errors.
+	logging.Disable()
 
 	root := newRootCommand(os.Environ())
 	root.SetOut(os.Stdout)
@@ -32,6 +36,7 @@ func newRootCommand(environment environment) *cobra.Command {
 		SilenceUsage:  true,
 	}
 	root.AddCommand(
+		newServeCommand(environment),
 		newMigrateCommand(environment),
 		newOrganizationsCommand(environment),
 		newStoresCommand(environment),

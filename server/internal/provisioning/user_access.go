@@ -20,12 +20,15 @@ func SetUserActive(ctx context.Context, database *postgres.Database, user User, 
 	})
 }
 
-// ResetPassword gives user a new password, and ends the user's sessions and pushes.
+// ResetPassword gives user a new password, lifts the sign-in throttle on their phone number, and ends their sessions and pushes.
 func ResetPassword(ctx context.Context, database *postgres.Database, user User, options PasswordOptions) error {
 	return assignPasswords(ctx, database, []User{user}, options, func(queries *postgres.Queries, passwordHashes []string) error {
 		params := postgres.SetUserPasswordHashParams{ID: user.ID, PasswordHash: passwordHashes[0]}
 		if err := queries.SetUserPasswordHash(ctx, params); err != nil {
 			return fmt.Errorf("set password of user %s: %w", user.ID, err)
+		}
+		if err := queries.ResetSignInAttempts(ctx, user.Phone); err != nil {
+			return fmt.Errorf("reset sign-in attempts of user %s: %w", user.ID, err)
 		}
 		return endSessions(ctx, queries, user.ID)
 	})
