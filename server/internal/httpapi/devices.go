@@ -2,11 +2,22 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+	"fmt"
 
 	"tillsight/internal/openapi"
+	"tillsight/internal/postgres"
+	"tillsight/internal/push"
 )
 
-func (s *server) PutDevice(context.Context, openapi.PutDeviceRequestObject) (openapi.PutDeviceResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (s *server) PutDevice(ctx context.Context, request openapi.PutDeviceRequestObject) (openapi.PutDeviceResponseObject, error) {
+	err := push.RegisterDevice(ctx, s.Database, postgres.UpsertDeviceTokenParams{
+		SessionID:  getPrincipal(ctx).SessionID,
+		Token:      request.Body.Token,
+		Platform:   string(request.Body.Platform),
+		MutedTypes: convertAll(request.Body.MutedTypes, func(alertType openapi.AlertType) string { return string(alertType) }),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("register device: %w", err)
+	}
+	return openapi.PutDevice204Response{}, nil
 }

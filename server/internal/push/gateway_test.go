@@ -19,8 +19,14 @@ func buildFailedResponse(errorText string) string {
 	return fmt.Sprintf(`{"success":"ok","counts":1,"logs":[{"type":"failed-push","token":"**vice-tok**","error":%q}]}`, errorText)
 }
 
-// startGateway serves one fixed response at Gorush's default path, and returns the bodies of the requests.
-func startGateway(t *testing.T, statusCode int, responseBody string) (*push.Gateway, chan []byte) {
+// fakeGateway serves one fixed response at Gorush's default path.
+type fakeGateway struct {
+	url           string
+	client        *push.Gateway
+	requestBodies chan []byte
+}
+
+func startGateway(t *testing.T, statusCode int, responseBody string) fakeGateway {
 	t.Helper()
 	requestBodies := make(chan []byte, 100)
 	mux := http.NewServeMux()
@@ -32,9 +38,9 @@ func startGateway(t *testing.T, statusCode int, responseBody string) (*push.Gate
 	})
 	server := httptest.NewServer(mux)
 	t.Cleanup(server.Close)
-	gateway, err := push.NewGateway(server.URL, "com.example.tillsight")
+	client, err := push.NewGateway(server.URL, "com.example.tillsight")
 	require.NoError(t, err)
-	return gateway, requestBodies
+	return fakeGateway{url: server.URL, client: client, requestBodies: requestBodies}
 }
 
 func buildNotification(platform string) push.Notification {
@@ -48,48 +54,48 @@ func buildNotification(platform string) push.Notification {
 
 func TestSendNotificationPostsPayloadAsObjectForIOS(t *testing.T) {
 	t.Parallel()
-	gateway, requestBodies := startGateway(t, http.StatusOK, acceptedResponse)
+	gateway := startGateway(t, http.StatusOK, acceptedResponse)
 
-	require.NoError(t, gateway.SendNotification(t.Context(), buildNotification("ios")))
+	require.NoError(t, gateway.client.SendNotification(t.Context(), buildNotification("ios")))
 
 	require.JSONEq(t, `{"notifications": [{
 		"tokens": ["device-token"], "platform": 1, "title": "Void · $12.50", "message": "Elm Street",
 		"topic": "com.example.tillsight", "push_type": "alert", "priority": "high", "sound": "default",
 		"collapse_id": "ffffffff-ffff-ffff-ffff-ffffffffffff",
 		"data": {"body": {"alertId": "ffffffff-ffff-ffff-ffff-ffffffffffff", "type": "void", "storeName": "Elm Street", "amountCents": 1250}}
-	}]}`, string(<-requestBodies))
+	}]}`, string(<-gateway.requestBodies))
 }
 
 func TestSendNotificationPostsPayloadAsJSONStringForAndroid(t *testing.T) {
 	t.Parallel()
-	gateway, requestBodies := startGateway(t, http.StatusOK, acceptedResponse)
+	gateway := startGateway(t, http.StatusOK, acceptedResponse)
 
-	require.NoError(t, gateway.SendNotification(t.Context(), buildNotification("android")))
+	require.NoError(t, gateway.client.SendNotification(t.Context(), buildNotification("android")))
 
 	require.JSONEq(t, `{"notifications": [{
 		"tokens": ["device-token"], "platform": 2, "title": "Void · $12.50", "message": "Elm Street",
 		"android": {"priority": "high", "notification": {"channel_id": "alerts", "tag": "ffffffff-ffff-ffff-ffff-ffffffffffff"}},
 		"data": {"body": "{\"alertId\":\"ffffffff-ffff-ffff-ffff-ffffffffffff\",\"type\":\"void\",\"storeName\":\"Elm Street\",\"amountCents\":1250}"}
-	}]}`, string(<-requestBodies))
+	}]}`, string(<-gateway.requestBodies))
 }
 
 func TestSendNotificationOmitsZeroAmountFromTitle(t *testing.T) {
 	t.Parallel()
-	gateway, requestBodies := startGateway(t, http.StatusOK, acceptedResponse)
+	gateway := startGateway(t, http.StatusOK, acceptedResponse)
 	notification := buildNotification("ios")
 	notification.Payload.Type, notification.Payload.AmountCents = "no_sale", 0
 
-	require.NoError(t, gateway.SendNotification(t.Context(), notification))
+	require.NoError(t, gateway.client.SendNotification(t.Context(), notification))
 
-	require.Contains(t, string(<-requestBodies), `"title":"No sale"`)
+	require.Contains(t, string(<-gateway.requestBodies), `"title":"No sale"`)
 }
 
 func TestSendNotificationRecognizesUnregisteredToken(t *testing.T) {
 	t.Parallel()
 	for _, errorText := range []string{"Unregistered", "ExpiredToken", "NotRegistered", "Requested entity was not found."} {
-		gateway, _ := startGateway(t, http.StatusOK, buildFailedResponse(errorText))
+		gateway := startGateway(t, http.StatusOK, buildFailedResponse(errorText))
 
-		err := gateway.SendNotification(t.Context(), buildNotification("ios"))
+		err := gateway.client.SendNotification(t.Context(), buildNotification("ios"))
 
 		require.ErrorIs(t, err, push.ErrUnregisteredToken, errorText)
 	}
@@ -109,9 +115,9 @@ func TestSendNotificationReportsGatewayFailure(t *testing.T) {
 		{http.StatusOK, buildFailedResponse("Post /3/device/device-token: EOF"), "Post /3/device/[token]: EOF"},
 	}
 	for _, testCase := range testCases {
-		gateway, _ := startGateway(t, testCase.statusCode, testCase.responseBody)
+		gateway := startGateway(t, testCase.statusCode, testCase.responseBody)
 
-		err := gateway.SendNotification(t.Context(), buildNotification("ios"))
+		err := gateway.client.SendNotification(t.Context(), buildNotification("ios"))
 
 		require.ErrorContains(t, err, testCase.expectedError)
 	}
