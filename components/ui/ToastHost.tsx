@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { TONES } from '@/constants/colors';
@@ -19,10 +19,11 @@ const TOAST_ICONS: Record<Toast['tone'], IconName> = {
   primary: 'info',
 };
 
-/** Shows the current toast within the header's height, so that it never covers the video. */
+/** Shows the current toast over the header or, in landscape, over the player's side panel: never over the video. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -32,7 +33,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <Overlay $top={insets.top}>
+    <Overlay $insets={insets} $isLandscape={width > height}>
       <Animated.View entering={FadeInUp}>
         <Bubble role="alert" style={SHADOW.floating} $gap={8} $tone={toast.tone}>
           <Icon name={TOAST_ICONS[toast.tone]} color={TONES[toast.tone].text} />
@@ -45,12 +46,12 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const Overlay = styled.View<{ $top: number }>`
+const Overlay = styled.View<{ $insets: EdgeInsets; $isLandscape: boolean }>`
   position: absolute;
-  top: ${({ $top }) => $top}px;
-  right: ${SPACING.screen}px;
+  top: ${({ $insets }) => $insets.top}px;
+  right: ${({ $insets }) => $insets.right + SPACING.screen}px;
   left: ${SPACING.screen}px;
-  align-items: center;
+  align-items: ${({ $isLandscape }) => ($isLandscape ? 'flex-end' : 'center')};
   justify-content: center;
   min-height: ${SIZE.header}px;
   pointer-events: none;
