@@ -32,7 +32,8 @@ CREATE TABLE transactions (
   currency text NOT NULL CHECK (currency ~ '^[A-Z]{3}$'),
   receipt_number text,
   tax_cents integer,
-  UNIQUE (id, store_id),
+  -- The included columns make the join from alerts in the cashier statistics an index-only scan.
+  UNIQUE (id, store_id) INCLUDE (currency, started_at),
   CONSTRAINT transactions_end_not_before_start CHECK (ended_at >= started_at),
   CONSTRAINT transactions_register_in_same_store FOREIGN KEY (store_id, register_id) REFERENCES registers (store_id, id)
 );

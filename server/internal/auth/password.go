@@ -13,7 +13,7 @@ const (
 	// bcrypt ignores the bytes after maxPasswordBytes.
 	maxPasswordBytes = 72
 	// dummyPasswordHash has the cost that HashPassword uses.
-	dummyPasswordHash = "$2a$10$N9qo8uLOickgx2ZMRZoMyeIjZAgcfl7p92ldGxad68LJZdL17lhWy" //nolint:gosec // Never grants access.
+	dummyPasswordHash = "$2a$10$N9qo8uLOickgx2ZMRZoMyeIjZAgcfl7p92ldGxad68LJZdL17lhWy"
 )
 
 // ValidatePassword returns an error if password is too short or too long to be stored.

@@ -42,7 +42,7 @@ func decodeTimeCursor(encoded *string) (timeCursor, error) {
 
 // getRowLimit returns how many rows to query for a page: one more than pageSize shows whether another page follows.
 func getRowLimit(pageSize int) int32 {
-	return int32(pageSize) + 1 //nolint:gosec // The validator limits pageSize to 100.
+	return int32(pageSize) + 1
 }
 
 // paginate cuts rows to pageSize, and returns the encoded cursor of the last remaining row if any were cut.
