@@ -41,6 +41,7 @@ func newRootCommand(environment environment) *cobra.Command {
 		newOrganizationsCommand(environment),
 		newStoresCommand(environment),
 		newUsersCommand(environment),
+		newEvidenceCommand(environment),
 	)
 	return root
 }

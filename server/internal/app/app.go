@@ -82,7 +82,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		EventLog: a.eventLog,
 		Broker:   a.broker,
 		Storage:  a.storage,
-		Evidence: a.newEvidenceDependencies(),
+		Evidence: a.newEvidenceService(),
 		Logger:   a.logger,
 		Registry: a.registry,
 		Now:      a.now,

@@ -36,10 +36,11 @@ func newMetrics(registry prometheus.Registerer) metrics {
 
 // requestRecord collects what inner handlers contribute to a request's log line.
 type requestRecord struct {
-	id       string
-	response middleware.WrapResponseWriter
-	userID   string
-	err      error
+	id        string
+	response  middleware.WrapResponseWriter
+	userID    string
+	userAgent string
+	err       error
 }
 
 type requestRecordKey struct{}
@@ -51,7 +52,7 @@ func getRequestRecord(ctx context.Context) *requestRecord {
 // observeRequests gives each request an id, one log line and one duration sample.
 func (s *server) observeRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		record := &requestRecord{id: uuid.NewString(), response: middleware.NewWrapResponseWriter(w, r.ProtoMajor)}
+		record := &requestRecord{id: uuid.NewString(), userAgent: r.UserAgent(), response: middleware.NewWrapResponseWriter(w, r.ProtoMajor)}
 		w.Header().Set(middleware.RequestIDHeader, record.id)
 		defer s.reportRequest(r, record, time.Now())
 		next.ServeHTTP(record.response, r.WithContext(context.WithValue(r.Context(), requestRecordKey{}, record)))

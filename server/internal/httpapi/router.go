@@ -16,6 +16,7 @@ import (
 
 	"tillsight/internal/auth"
 	"tillsight/internal/config"
+	"tillsight/internal/evidence"
 	"tillsight/internal/media"
 	"tillsight/internal/openapi"
 	"tillsight/internal/postgres"
@@ -39,7 +40,7 @@ type Dependencies struct {
 	EventLog *stream.Log
 	Broker   *stream.Broker
 	Storage  *media.Storage
-	Evidence EvidenceDependencies
+	Evidence *evidence.Service
 	Logger   *slog.Logger
 	Registry prometheus.Registerer
 	Now      func() time.Time

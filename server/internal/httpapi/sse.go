@@ -38,7 +38,7 @@ func startSSEWriter(ctx context.Context, w http.ResponseWriter) *sseWriter {
 	ctx, cancel := context.WithCancel(ctx)
 	request := &http.Request{URL: &url.URL{RawQuery: "stream=" + sseStreamID}}
 	writer := &sseWriter{server: server, cancel: cancel}
-	writer.serving.Go(func() { server.ServeHTTP(deadlineWriter{w}, request.WithContext(ctx)) })
+	writer.serving.Go(func() { server.ServeHTTP(deadlineWriter{w, sseWriteTimeout}, request.WithContext(ctx)) })
 	<-subscribed
 	return writer
 }
@@ -62,10 +62,11 @@ func (w *sseWriter) close() {
 // deadlineWriter fails a write to a stalled client, upon which net/http cancels the request's context.
 type deadlineWriter struct {
 	http.ResponseWriter
+	timeout time.Duration
 }
 
 func (w deadlineWriter) Write(data []byte) (int, error) {
-	setWriteDeadline(w.ResponseWriter, time.Now().Add(sseWriteTimeout))
+	setWriteDeadline(w.ResponseWriter, time.Now().Add(w.timeout))
 	return w.ResponseWriter.Write(data)
 }
 

@@ -11,6 +11,9 @@ import (
 	"tillsight/internal/evidence/page"
 )
 
+// ContentType is the media type of a bundle.
+const ContentType = "application/zip"
+
 const checksumLineFormat = "%s  %s\n"
 
 // OpenFileFunc opens an archived file for reading.
@@ -56,7 +59,7 @@ func (b *Bundle) AddDocument(document manifest.Document) {
 
 // FileName returns a name such as "evidence-2027-01-09-1b9d6bcd.zip", which contains no user text.
 func (b *Bundle) FileName() string {
-	createdAt := b.contents.CreatedAt.In(b.contents.Store.Timezone.Location)
+	createdAt := b.contents.Store.Timezone.Convert(b.contents.CreatedAt)
 	return fmt.Sprintf("evidence-%s-%.8s.zip", createdAt.Format("2006-01-02"), b.contents.PackageID)
 }
 

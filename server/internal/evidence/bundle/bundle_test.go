@@ -21,7 +21,7 @@ import (
 // writeZIP bundles the test manifest, with video as the stored content of its clip.
 func writeZIP(t *testing.T, video io.Reader) (*bytes.Reader, error) {
 	t.Helper()
-	contents := manifesttest.BuildManifest(t)
+	contents := manifesttest.BuildManifest()
 	zipBundle, err := bundle.New(contents, func(file manifest.File) (io.ReadCloser, error) {
 		if file == contents.Clips[0].Video {
 			return io.NopCloser(video), nil

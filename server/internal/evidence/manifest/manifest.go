@@ -113,3 +113,13 @@ func (s Snapshot) ListFiles() []File {
 	}
 	return files
 }
+
+// FindFile returns the archived file called name.
+func (s Snapshot) FindFile(name string) (file File, isFound bool) {
+	for _, file := range s.ListFiles() {
+		if file.Name == name {
+			return file, true
+		}
+	}
+	return File{}, false
+}

@@ -33,6 +33,9 @@ var (
 	LogoPNG []byte
 )
 
+// ContentType is the media type of every rendered document.
+const ContentType = "text/html; charset=utf-8"
+
 var styles = themeStyles + pageStyles + playerStyles + printStyles
 
 // ContentSecurityPolicy permits only the embedded styles and scripts, and requests to the page's own origin.
@@ -73,33 +76,6 @@ func RenderReport(contents manifest.Manifest, thumbnails map[string][]byte) ([]b
 	data := newView(contents)
 	data.Thumbnails = thumbnails
 	return renderTemplate("report.gohtml", data)
-}
-
-// ErrorContent is the content of an error page.
-type ErrorContent struct {
-	Icon    string
-	Heading string
-	Help    string
-}
-
-var (
-	// LinkUnavailable is shown alike for unknown, expired and revoked links.
-	LinkUnavailable = ErrorContent{
-		Icon:    "lock",
-		Heading: "This link is no longer available.",
-		Help:    "If you still need the receipt and clips, ask the person who sent it for a new link.",
-	}
-	// ServerError is shown for a failure that says nothing about the link's status.
-	ServerError = ErrorContent{
-		Icon:    "clock",
-		Heading: "We can’t open this right now.",
-		Help:    "The problem is on our side. Keep the link, and try it again in a few minutes.",
-	}
-)
-
-// RenderError returns an error page.
-func RenderError(content ErrorContent) ([]byte, error) {
-	return renderTemplate("error.gohtml", content)
 }
 
 func renderTemplate(name string, data any) ([]byte, error) {

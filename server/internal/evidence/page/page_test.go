@@ -32,7 +32,7 @@ func renderText(t *testing.T, contents manifest.Manifest) string {
 
 func TestEvidencePageShowsPackageWithoutScripts(t *testing.T) {
 	t.Parallel()
-	contents := manifesttest.BuildManifest(t)
+	contents := manifesttest.BuildManifest()
 
 	actual := renderText(t, contents)
 
@@ -89,7 +89,7 @@ func TestEvidencePageShowsTransactionAsSent(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			contents := manifesttest.BuildManifest(t)
+			contents := manifesttest.BuildManifest()
 			testCase.update(&contents.Transaction)
 
 			require.Contains(t, renderText(t, contents), testCase.expected)
@@ -108,7 +108,7 @@ func TestMarkupInUserTextStaysText(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			contents := manifesttest.BuildManifest(t)
+			contents := manifesttest.BuildManifest()
 			update(&contents)
 
 			report, err := page.RenderReport(contents, nil)
@@ -124,7 +124,7 @@ func TestMarkupInUserTextStaysText(t *testing.T) {
 func TestEvidencePageHeadContainsNoNames(t *testing.T) {
 	t.Parallel()
 
-	head, _, _ := strings.Cut(renderEvidence(t, manifesttest.BuildManifest(t)), "</head>")
+	head, _, _ := strings.Cut(renderEvidence(t, manifesttest.BuildManifest()), "</head>")
 
 	require.NotRegexp(t, "Carton|Northline|Morgan|Lakeview|Dana", head)
 }
@@ -132,7 +132,7 @@ func TestEvidencePageHeadContainsNoNames(t *testing.T) {
 func TestReportReferencesNoOtherResource(t *testing.T) {
 	t.Parallel()
 
-	report, err := page.RenderReport(manifesttest.BuildManifest(t), map[string][]byte{"01-counter.jpg": []byte("image")})
+	report, err := page.RenderReport(manifesttest.BuildManifest(), map[string][]byte{"01-counter.jpg": []byte("image")})
 
 	require.NoError(t, err)
 	references := regexp.MustCompile(`(?:src|href)="[^"]*"`).FindAllString(string(report), -1)

@@ -37,10 +37,10 @@ WHERE created_by = sqlc.arg(created_by)::text AND store_id = ANY(sqlc.arg(store_
 ORDER BY created_at DESC, id DESC LIMIT sqlc.arg(row_limit)::int;
 
 -- name: ListOrganizationEvidencePackages :many
--- A null creator_phone selects every user's packages.
-SELECT p.*, u.display_name AS creator_name, u.phone AS creator_phone
+-- A null created_by selects every user's packages.
+SELECT p.*, u.display_name AS creator_name
 FROM evidence_package_details p JOIN user_profiles u ON u.id = p.created_by
-WHERE p.org_id = sqlc.arg(org_id)::uuid AND (sqlc.narg(creator_phone)::text IS NULL OR u.phone = sqlc.narg(creator_phone)::text)
+WHERE p.org_id = sqlc.arg(org_id)::uuid AND (sqlc.narg(created_by)::text IS NULL OR p.created_by = sqlc.narg(created_by)::text)
 ORDER BY p.created_at DESC, p.id DESC;
 
 -- name: CreateEvidenceAccess :exec
@@ -61,7 +61,7 @@ JOIN organizations o ON o.id = s.org_id
 WHERE a.action IN ('created', 'revoked') AND o.records_email <> '';
 
 -- name: ListEvidenceAccesses :many
-SELECT a.action, a.occurred_at, a.user_id, u.display_name AS user_name, a.ip_address, a.user_agent
+SELECT a.action, a.occurred_at, coalesce(u.display_name, '')::text AS user_name, a.ip_address, a.user_agent
 FROM evidence_accesses a LEFT JOIN user_profiles u ON u.id = a.user_id
 WHERE a.package_id = sqlc.arg(package_id)::uuid
 ORDER BY a.id;

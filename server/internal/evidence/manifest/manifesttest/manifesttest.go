@@ -4,11 +4,9 @@ package manifesttest
 import (
 	"crypto/sha256"
 	"fmt"
-	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"tillsight/internal/evidence/manifest"
 )
@@ -17,10 +15,7 @@ import (
 var StartedAt = time.Date(2027, time.January, 9, 20, 41, 0, 0, time.UTC)
 
 // BuildManifest returns a package with one voided line and one 45 s clip. Each file's content is its own name.
-func BuildManifest(t *testing.T) manifest.Manifest {
-	t.Helper()
-	var timezone manifest.Timezone
-	require.NoError(t, timezone.UnmarshalText([]byte("America/Chicago")))
+func BuildManifest() manifest.Manifest {
 	lineID := uuid.New()
 	voidedAt := StartedAt.Add(21 * time.Second)
 	return manifest.Manifest{
@@ -33,7 +28,7 @@ func BuildManifest(t *testing.T) manifest.Manifest {
 			ArchivedAt:       StartedAt.Add(time.Hour),
 			OrganizationName: "Northline Fuel",
 			CreatorName:      "Morgan Lee",
-			Store:            manifest.Store{ID: uuid.New(), Name: "Lakeview", Timezone: timezone},
+			Store:            manifest.Store{ID: uuid.New(), Name: "Lakeview", Timezone: "America/Chicago"},
 			Transaction: manifest.Transaction{
 				ID: uuid.New(), RegisterLabel: "Register 2", CashierName: new("Dana R."), CashierPOSCode: new("0417"),
 				StartedAt: StartedAt, EndedAt: voidedAt, TotalCents: 1590, Currency: "USD",

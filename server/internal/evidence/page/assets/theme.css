@@ -45,35 +45,109 @@
   }
 }
 
-.no-sale { --flag-text: var(--no-sale-text); --flag-fill: var(--no-sale-fill); }
-.void { --flag-text: var(--void-text); --flag-fill: var(--void-fill); }
-.refund { --flag-text: var(--refund-text); --flag-fill: var(--refund-fill); }
-.override { --flag-text: var(--override-text); --flag-fill: var(--override-fill); }
+.no-sale {
+  --flag-text: var(--no-sale-text);
+  --flag-fill: var(--no-sale-fill);
+}
+.void {
+  --flag-text: var(--void-text);
+  --flag-fill: var(--void-fill);
+}
+.refund {
+  --flag-text: var(--refund-text);
+  --flag-fill: var(--refund-fill);
+}
+.override {
+  --flag-text: var(--override-text);
+  --flag-fill: var(--override-fill);
+}
 
-* { box-sizing: border-box; margin: 0; padding: 0; }
-[hidden] { display: none !important; }
-:focus-visible { outline: 2px solid var(--primary-text); outline-offset: 2px; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+}
+[hidden] {
+  display: none !important;
+}
+:focus-visible {
+  outline: 2px solid var(--primary-text);
+  outline-offset: 2px;
+}
 html {
   background: var(--background);
   color: var(--text-primary);
   font-family: -apple-system, BlinkMacSystemFont, Inter, 'Segoe UI', Roboto, system-ui, sans-serif;
   -webkit-text-size-adjust: 100%;
 }
-body { font-size: 0.875rem; font-weight: 500; line-height: 1.4; overflow-wrap: anywhere; }
-h1 { margin: 2px 0 4px; font-size: 1.75rem; font-weight: 800; letter-spacing: -0.02em; line-height: 1.2; }
-h2 { font-size: inherit; }
-ul, ol { list-style: none; }
-b { font-weight: 600; }
-strong { font-weight: 700; }
-code { font-family: ui-monospace, Menlo, Consolas, monospace; font-size: 0.95em; }
-button { border: 0; background: none; color: inherit; font: inherit; text-align: start; }
-button:enabled { cursor: pointer; }
+body {
+  font-size: 0.875rem;
+  font-weight: 500;
+  line-height: 1.4;
+  overflow-wrap: anywhere;
+}
+h1 {
+  margin: 2px 0 4px;
+  font-size: 1.75rem;
+  font-weight: 800;
+  letter-spacing: -0.02em;
+  line-height: 1.2;
+}
+h2 {
+  font-size: inherit;
+}
+ul,
+ol {
+  list-style: none;
+}
+b {
+  font-weight: 600;
+}
+strong {
+  font-weight: 700;
+}
+code {
+  font-family: ui-monospace, Menlo, Consolas, monospace;
+  font-size: 0.95em;
+}
+button {
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-align: start;
+}
+button:enabled {
+  cursor: pointer;
+}
 
-.secondary, .caption, .overline, dt { color: var(--text-secondary); }
-.caption, dt { font-size: 0.75rem; font-weight: 500; }
-.overline { font-size: 0.6875rem; font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase; }
-.nowrap { white-space: nowrap; }
+.secondary,
+.caption,
+.overline,
+dt {
+  color: var(--text-secondary);
+}
+.caption,
+dt {
+  font-size: 0.75rem;
+  font-weight: 500;
+}
+.overline {
+  font-size: 0.6875rem;
+  font-weight: 700;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+.nowrap {
+  white-space: nowrap;
+}
 .icon {
-  flex: none; width: 1.15em; height: 1.15em;
-  fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; stroke-width: 2;
+  flex: none;
+  width: 1.15em;
+  height: 1.15em;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 2;
 }
