@@ -24,7 +24,11 @@ func (a *App) runJobs(ctx context.Context) error {
 }
 
 func (a *App) buildJobs(ctx context.Context) ([]jobs.Job, error) {
-	enabledJobs := []jobs.Job{clipmonitor.NewJob(a.database, a.logger, a.registry)}
+	enabledJobs, err := a.buildEvidenceJobs(ctx)
+	if err != nil {
+		return nil, err
+	}
+	enabledJobs = append(enabledJobs, clipmonitor.NewJob(a.database, a.logger, a.registry))
 	if a.config.PushGatewayURL == "" {
 		a.logger.InfoContext(ctx, "push notifications are off: PUSH_GATEWAY_URL is not set")
 		return enabledJobs, nil
