@@ -1,0 +1,2 @@
+-- Unlike alerts_feed, this includes transaction_id, so that counting flagged transactions is an index-only scan.
+CREATE INDEX alerts_cashier_stats ON alerts (store_id, raised_at) INCLUDE (type, cashier_id, transaction_id, amount_cents);
