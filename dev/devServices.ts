@@ -1,15 +1,16 @@
 import { deviceServices, type DeviceServices } from '@/services/deviceServices';
 import { Platform } from 'react-native';
 
-
 import { apiBaseUrl } from './apiBaseUrl';
 import { fakeSecretStorage } from './services/fakeSecretStorage';
+import { fakeSharingService } from './services/fakeSharingService';
 
 const phoneServices: DeviceServices = { ...deviceServices, apiBaseUrl };
 
 const browserServices: DeviceServices = {
   ...phoneServices,
   secretStorage: fakeSecretStorage,
+  sharing: fakeSharingService,
 };
 
 export const devServices = Platform.OS === 'web' ? browserServices : phoneServices;

@@ -1,14 +1,17 @@
 import Constants from 'expo-constants';
 
 import { secretStorage, type SecretStorage } from './secretStorage';
+import { sharingService, type SharingService } from './sharingService';
 
 /** Everything that an entry point hands to `createApp`. */
 export interface DeviceServices {
   apiBaseUrl: string;
   secretStorage: SecretStorage;
+  sharing: SharingService;
 }
 
 export const deviceServices: DeviceServices = {
   apiBaseUrl: Constants.expoConfig?.extra?.apiBaseUrl,
   secretStorage,
+  sharing: sharingService,
 };

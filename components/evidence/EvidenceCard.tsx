@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { EvidencePackage } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { PaddedCard } from '@/components/ui/Card';
+import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { Fill, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useEvidenceSharing } from '@/hooks/evidence/useEvidenceSharing';
+import { formatLinkEnd, formatLinkUsage, getPackageStatus } from '@/utils/evidencePackage';
+import { formatStoreDate } from '@/utils/storeTime';
+
+export const THUMBNAIL_SIZE = { width: 68, height: 54 };
+
+interface EvidenceCardProps {
+  evidencePackage: EvidencePackage;
+  onOpen: (evidencePackage: EvidencePackage) => void;
+  onRevoke: (evidencePackage: EvidencePackage) => void;
+}
+
+export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { shareLink, shareZip, isPreparingZip } = useEvidenceSharing(evidencePackage);
+  const { title, store_name: storeName, transaction_deleted: isTransactionDeleted } = evidencePackage;
+  const status = getPackageStatus(evidencePackage);
+  const isActive = status === 'active';
+  const createdDate = formatStoreDate(evidencePackage.created_at, evidencePackage.created_at_zone);
+  const dates = `${t('evidence.dates.created', { date: createdDate })} · ${formatLinkEnd(evidencePackage)}`;
+
+  return (
+    <EvidenceCardFrame testID="evidence-card">
+      <Summary
+        aria-label={`${title}, ${storeName}, ${dates}`}
+        accessibilityHint={t('evidence.list.openTransactionHint')}
+        disabled={isTransactionDeleted}
+        onPress={() => onOpen(evidencePackage)}
+      >
+        <Thumbnail
+          status="ready"
+          clipId={evidencePackage.clip_ids[0]}
+          thumbnailUrl={evidencePackage.thumbnail_url}
+          $isActive={isActive}
+        />
+        <Fill $gap={2}>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {storeName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {dates}
+          </AppText>
+        </Fill>
+        {!isTransactionDeleted && <Icon name="chevron-right" color="textSecondary" />}
+      </Summary>
+      <Row $gap={8}>
+        <Row>
+          <Badge label={t(`evidence.status.${status}`)} tone={isActive ? 'success' : 'neutral'} />
+        </Row>
+        <ShrinkingText variant="caption" color="textSecondary">
+          {formatLinkUsage(evidencePackage)}
+        </ShrinkingText>
+        <ZipAction>
+          <Button
+            isCompact
+            variant="link"
+            icon="download"
+            label={t('evidence.list.saveZip')}
+            isBusy={isPreparingZip}
+            onPress={shareZip}
+          />
+        </ZipAction>
+      </Row>
+      {isTransactionDeleted && <Notice tone="neutral" icon="archive" message={t('evidence.list.transactionDeleted')} />}
+      {isActive && (
+        <WrappingRow $gap={8}>
+          <Button
+            grows
+            isCompact
+            variant="secondary"
+            icon="share"
+            label={t('evidence.list.shareAgain')}
+            onPress={shareLink}
+          />
+          <Button
+            grows
+            isCompact
+            variant="destructive"
+            icon="slash"
+            label={t('evidence.list.revoke')}
+            onPress={() => onRevoke(evidencePackage)}
+          />
+        </WrappingRow>
+      )}
+    </EvidenceCardFrame>
+  );
+}
+
+export const EvidenceCardFrame = styled(PaddedCard)`
+  gap: 12px;
+  margin-bottom: ${SPACING.list}px;
+`;
+
+const Summary = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;
+
+const Thumbnail = styled(ClipThumbnail)<{ $isActive: boolean }>`
+  width: ${THUMBNAIL_SIZE.width}px;
+  height: ${THUMBNAIL_SIZE.height}px;
+  opacity: ${({ $isActive }) => ($isActive ? 1 : 0.45)};
+`;
+
+// The negative margins let the touch target extend into the card's spacing.
+const ZipAction = styled.View`
+  margin: -10px -12px -10px auto;
+`;
