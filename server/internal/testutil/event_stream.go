@@ -43,6 +43,14 @@ func (c *Client) OpenStream(t testing.TB, query string) *EventStream {
 	return &EventStream{Close: cancel, reader: sse.NewEventStreamReader(response.Body, 1<<16)}
 }
 
+// OpenLiveStream connects without a cursor, and returns once the server forwards live events.
+func (c *Client) OpenLiveStream(t testing.TB) *EventStream {
+	t.Helper()
+	events := c.OpenStream(t, "")
+	require.Equal(t, stream.TypeHeartbeat, events.RequireMessage(t).Type)
+	return events
+}
+
 // ReadMessage returns the next message, or io.EOF once the server has ended the stream.
 func (s *EventStream) ReadMessage() (StreamMessage, error) {
 	var message StreamMessage
@@ -61,6 +69,15 @@ func (s *EventStream) ReadMessage() (StreamMessage, error) {
 	}
 	err = json.Unmarshal([]byte(fields["data"]), &message.Data)
 	return message, err
+}
+
+// ReadUntilError discards messages, and returns the error that ends the stream.
+func (s *EventStream) ReadUntilError() error {
+	for {
+		if _, err := s.ReadMessage(); err != nil {
+			return err
+		}
+	}
 }
 
 // RequireMessage returns the next message, which must exist.

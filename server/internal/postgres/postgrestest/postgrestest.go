@@ -66,7 +66,7 @@ func ExecOnServer(t testing.TB, statement string) {
 func cloneDatabase(t testing.TB, templateName string) string {
 	t.Helper()
 	name := "tillsight_test_" + strings.ToLower(rand.Text())
-	databaseURL, err := buildDatabaseURL(name)
+	databaseURL, err := BuildDatabaseURL(name)
 	require.NoError(t, err)
 	ExecOnServer(t, "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 	t.Cleanup(func() { ExecOnServer(t, "DROP DATABASE "+name+" WITH (FORCE)") })
@@ -89,7 +89,8 @@ func connectToServer(ctx context.Context) (*pgx.Conn, error) {
 	return connection, nil
 }
 
-func buildDatabaseURL(name string) (string, error) {
+// BuildDatabaseURL returns the URL of the database called name on the test server.
+func BuildDatabaseURL(name string) (string, error) {
 	databaseURL, err := url.Parse(getServerURL())
 	if err != nil || databaseURL.Scheme == "" {
 		return "", errors.New("DATABASE_URL must be a postgres:// URL")

@@ -41,7 +41,7 @@ func createTemplate(ctx context.Context, name string) error {
 	}
 
 	temporaryName := name + "_partial"
-	temporaryURL, err := buildDatabaseURL(temporaryName)
+	temporaryURL, err := BuildDatabaseURL(temporaryName)
 	if err != nil {
 		return err
 	}
