@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { Alert } from '@/api/types';
+import { AlertTypeBadge } from '@/components/ui/AlertTypeBadge';
+import { AppText } from '@/components/ui/AppText';
+import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { Fill, Row, ShrinkingText } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import type { RootNavigation } from '@/constants/routes';
+import { RADIUS } from '@/constants/theme';
+import { useNow } from '@/hooks/feed/useNow';
+import { useRowLayout } from '@/hooks/feed/useRowLayout';
+import { formatAmount } from '@/utils/money';
+import { formatRelativeTime, formatStoreDateTime } from '@/utils/storeTime';
+
+import { AlertCard } from './AlertCard';
+
+export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const { thumbnailSize, isLargeText } = useRowLayout();
+  const amount = formatAmount(alert.amount_cents, alert.currency);
+  const cashierName = alert.cashier_name ?? t('common.noCashier');
+  const clipStatus = alert.clip_status ?? 'missing';
+  const lineCount = isLargeText ? 2 : 1;
+  const labelParts = [
+    t(`common.alertTypes.${alert.type}`),
+    amount,
+    alert.store_name,
+    alert.register_label,
+    cashierName,
+    formatStoreDateTime(alert.raised_at, alert.raised_at_zone),
+    ...(clipStatus === 'ready' ? [] : [t(`common.clip.${clipStatus}`)]),
+    t(`feed.status.${alert.status}`),
+  ];
+
+  return (
+    <Touchable
+      testID="alert-row"
+      aria-label={labelParts.join(', ')}
+      onPress={() =>
+        navigation.navigate('TransactionDetail', { transactionId: alert.transaction_id, alertId: alert.id })
+      }
+    >
+      <AlertCard>
+        <ClipThumbnail
+          clipId={alert.clip_id}
+          status={alert.clip_status}
+          thumbnailUrl={alert.thumbnail_url}
+          style={thumbnailSize}
+        />
+        <Fill $gap={4}>
+          <Line $wraps>
+            <AlertTypeBadge type={alert.type} />
+            <ShrinkingText variant="amount">{amount}</ShrinkingText>
+          </Line>
+          <Line $wraps={false}>
+            <ShrinkingText variant="subtitle" numberOfLines={lineCount}>
+              {alert.store_name}
+            </ShrinkingText>
+            {alert.status === 'reviewed' ? (
+              <Icon name="check-circle" size={17} color="successText" />
+            ) : (
+              <UnreviewedDot />
+            )}
+          </Line>
+          <Line $wraps>
+            <ShrinkingText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={lineCount}
+              style={!isLargeText && { flex: 1 }}
+            >
+              {alert.register_label} · {cashierName}
+            </ShrinkingText>
+            <RelativeTime instant={alert.raised_at} />
+          </Line>
+        </Fill>
+      </AlertCard>
+    </Touchable>
+  );
+});
+
+/** A component of its own, so that a clock tick doesn't re-render the row. */
+function RelativeTime({ instant }: { instant: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {formatRelativeTime(instant, useNow())}
+    </AppText>
+  );
+}
+
+const Line = styled(Row)<{ $wraps: boolean }>`
+  flex-wrap: ${({ $wraps }) => ($wraps ? 'wrap' : 'nowrap')};
+  justify-content: space-between;
+  column-gap: 6px;
+  row-gap: 2px;
+`;
+
+const UnreviewedDot = styled.View`
+  width: 9px;
+  height: 9px;
+  margin: 4px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme }) => theme.colors.primaryIcon};
+`;

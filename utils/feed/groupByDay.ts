@@ -1,0 +1,37 @@
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+
+import { i18n } from '@/locales/i18n';
+
+import { formatCalendarDate } from './dateRange';
+
+export type DayListEntry<Item> =
+  { kind: 'heading'; key: string; label: string } | { kind: 'item'; key: string; item: Item; headingDate: string };
+
+function formatDayHeading(date: string, today: string): string {
+  const elapsedDays = differenceInCalendarDays(parseISO(today), parseISO(date));
+  if (elapsedDays === 0) return i18n.t('common.time.today');
+  if (elapsedDays === 1) return i18n.t('common.time.yesterday');
+  return `${format(parseISO(date), 'EEEE')}, ${formatCalendarDate(date)}`;
+}
+
+/**
+ * Inserts a heading before each day of `items`, which are newest first. Stores in different time zones alternate
+ * between two dates around midnight, so a heading appears only when the date is earlier than the previous heading's.
+ */
+export function groupByDay<Item extends { id: string }>(
+  items: Item[],
+  getDate: (item: Item) => string,
+  today: string,
+): DayListEntry<Item>[] {
+  const entries: DayListEntry<Item>[] = [];
+  let headingDate: string | undefined;
+  for (const item of items) {
+    const date = getDate(item);
+    if (headingDate === undefined || date < headingDate) {
+      headingDate = date < today ? date : today;
+      entries.push({ kind: 'heading', key: headingDate, label: formatDayHeading(headingDate, today) });
+    }
+    entries.push({ kind: 'item', key: item.id, item, headingDate });
+  }
+  return entries;
+}
