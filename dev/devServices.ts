@@ -2,6 +2,7 @@ import { deviceServices, type DeviceServices } from '@/services/deviceServices';
 import { Platform } from 'react-native';
 
 import { apiBaseUrl } from './apiBaseUrl';
+import { fakeDatePicker } from './services/fakeDatePicker';
 import { fakeSecretStorage } from './services/fakeSecretStorage';
 import { fakeSharingService } from './services/fakeSharingService';
 
@@ -9,6 +10,7 @@ const phoneServices: DeviceServices = { ...deviceServices, apiBaseUrl };
 
 const browserServices: DeviceServices = {
   ...phoneServices,
+  datePicker: fakeDatePicker,
   secretStorage: fakeSecretStorage,
   sharing: fakeSharingService,
 };
