@@ -44,7 +44,7 @@ const STORES: Store[] = [
     cameraPositions: [[0.5, -1.05, 3.1], [-0.75, -0.95, 3.05]],
     hasSalesFloorCamera: true,
     scripts: {
-      void: { steps: [['fuel'], ['scan', 'carton'], ['void'], ['scan', 'can'], ['override'], ['pay', 'cash']] },
+      void: { steps: [['fuel'], ['scan', 'can'], ['override'], ['scan', 'carton'], ['void'], ['pay', 'cash']] },
       refund: { steps: [['refund', 'case']], hasNoCustomer: true },
       price_override: { steps: [['scan', 'bag'], ['scan', 'case'], ['override'], ['pay', 'card']] },
       no_sale: { steps: [['no_sale']] },

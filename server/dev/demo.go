@@ -11,7 +11,6 @@ import (
 
 	"tillsight/dev/demo"
 	"tillsight/internal/config"
-	"tillsight/internal/media"
 	"tillsight/internal/postgres"
 )
 
@@ -52,7 +51,7 @@ func seedDatabase(ctx context.Context, database *postgres.Database, config confi
 	if err := json.Unmarshal(content, &logins); err != nil {
 		return nil, fmt.Errorf("parse %s: %w", testLoginsPath, err)
 	}
-	platform, err := demo.NewPlatform(database.Pool, media.NewClient(config.S3), config.S3.Bucket)
+	platform, err := demo.NewPlatform(database, config.S3)
 	if err != nil {
 		return nil, err
 	}

@@ -50,7 +50,7 @@ func deriveID(keys ...any) uuid.UUID {
 // createChain inserts the organization, its stores and logins in one transaction, unless the organization exists.
 func (p *Platform) createChain(ctx context.Context, logins []Login) error {
 	var exists bool
-	err := p.pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM organizations WHERE id = $1)", organizationID).Scan(&exists)
+	err := p.database.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM organizations WHERE id = $1)", organizationID).Scan(&exists)
 	if err != nil || exists {
 		return err
 	}
@@ -80,5 +80,5 @@ func (p *Platform) createChain(ctx context.Context, logins []Login) error {
 			VALUES ($1, $2, $3, $4, $5, $6, ARRAY(SELECT id FROM stores WHERE org_id = $1 AND code = ANY($7)))`,
 			organizationID, login.Phone, login.Name, login.Role, login.Active, passwordHash, login.StoreCodes)
 	}
-	return p.pool.SendBatch(ctx, &batch).Close()
+	return p.database.Pool.SendBatch(ctx, &batch).Close()
 }

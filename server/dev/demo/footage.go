@@ -69,7 +69,7 @@ func (p *Platform) uploadScene(ctx context.Context, scene *scene, keyPrefix stri
 				return err
 			}
 			_, err = p.s3Client.PutObject(ctx, &s3.PutObjectInput{
-				Bucket:      &p.bucket,
+				Bucket:      &p.s3Config.Bucket,
 				Key:         new(keyPrefix + fileName),
 				Body:        bytes.NewReader(content),
 				ContentType: new(http.DetectContentType(content)),

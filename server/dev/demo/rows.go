@@ -71,8 +71,7 @@ func (r rowsByTable) addFlaggedTransaction(t transaction) {
 	}
 }
 
-// writeTransactions writes all rows of transactions atomically.
-func (p *Platform) writeTransactions(ctx context.Context, transactions []transaction) error {
+func writeTransactions(ctx context.Context, tx pgx.Tx, transactions []transaction) error {
 	rows := rowsByTable{}
 	for _, transaction := range transactions {
 		if transaction.scene != nil {
@@ -82,13 +81,11 @@ func (p *Platform) writeTransactions(ctx context.Context, transactions []transac
 			rows.addHeader(transaction, rand.IntN(registersPerStore), 15, receipt{totalCents: 150 + rand.IntN(6000)})
 		}
 	}
-	return pgx.BeginFunc(ctx, p.pool, func(tx pgx.Tx) error {
-		for _, table := range platformTables {
-			source := pgx.CopyFromRows(rows[table.name])
-			if _, err := tx.CopyFrom(ctx, pgx.Identifier{table.name}, strings.Fields(table.columns), source); err != nil {
-				return fmt.Errorf("copy rows into %s: %w", table.name, err)
-			}
+	for _, table := range platformTables {
+		source := pgx.CopyFromRows(rows[table.name])
+		if _, err := tx.CopyFrom(ctx, pgx.Identifier{table.name}, strings.Fields(table.columns), source); err != nil {
+			return fmt.Errorf("copy rows into %s: %w", table.name, err)
 		}
-		return nil
-	})
+	}
+	return nil
 }

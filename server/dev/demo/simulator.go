@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 	"time"
+
+	"github.com/jackc/pgx/v5"
 )
 
 const (
@@ -47,7 +49,9 @@ func (p *Platform) writeUntilFlagged(ctx context.Context, now time.Time) (transa
 		transaction.clipStatus = "processing"
 		transactions = append(transactions, transaction)
 		if transaction.scene != nil {
-			return transaction, p.writeTransactions(ctx, transactions)
+			return transaction, pgx.BeginFunc(ctx, p.database.Pool, func(tx pgx.Tx) error {
+				return writeTransactions(ctx, tx, transactions)
+			})
 		}
 	}
 }
@@ -58,7 +62,7 @@ func (p *Platform) finalizeClips(ctx context.Context, t transaction) error {
 		return err
 	}
 	for _, clip := range t.scene.Clips {
-		_, err := p.pool.Exec(ctx, `UPDATE clips SET status = 'ready', video_key = $1, thumb_key = $2
+		_, err := p.database.Pool.Exec(ctx, `UPDATE clips SET status = 'ready', video_key = $1, thumb_key = $2
 			WHERE transaction_id = $3 AND camera_label = $4`,
 			keyPrefix+clip.VideoFile, keyPrefix+clip.ThumbnailFile, t.id, clip.CameraLabel)
 		if err != nil {
