@@ -24,15 +24,19 @@ CREATE TABLE push_deliveries (
 CREATE INDEX push_deliveries_due ON push_deliveries (next_attempt_at) WHERE status = 'pending';
 CREATE INDEX push_deliveries_age ON push_deliveries (created_at);
 
+CREATE INDEX user_profiles_admins ON user_profiles (org_id) WHERE role = 'admin';
+
 -- The devices that may be told of each alert now. Read when a delivery is created, and again when it is sent.
 CREATE VIEW push_recipients AS
-SELECT a.id AS alert_id, a.transaction_id, d.id AS device_id
+SELECT a.id AS alert_id, a.transaction_id, a.store_id, a.type, a.raised_at, a.amount_cents,
+  d.id AS device_id, d.token, d.platform
 FROM alerts a
-JOIN store_access access ON access.store_id = a.store_id
+-- OFFSET 0 keeps the store condition inside store_access. A plain join would expand every user's stores first.
+CROSS JOIN LATERAL (SELECT user_id FROM store_access WHERE store_id = a.store_id OFFSET 0) access
 JOIN device_tokens d ON d.user_id = access.user_id
 WHERE a.raised_at > now() - interval '1 hour'
   AND a.type <> ALL(d.muted_types)
-  AND NOT EXISTS (SELECT FROM sessions s WHERE s.id = d.session_id AND s.expires_at <= now());
+  AND (d.session_id IS NULL OR (SELECT s.expires_at FROM sessions s WHERE s.id = d.session_id) > now());
 
 CREATE FUNCTION create_push_deliveries() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

@@ -47,7 +47,7 @@ func TestServerLogsStalledClipWithoutChangingIt(t *testing.T) {
 	replica := server.StartReplica(t)
 
 	isLogged := func() bool { return strings.Contains(replica.Logs.String(), `"clip_id":"`+clipID.String()) }
-	require.Eventually(t, isLogged, 30*time.Second, 10*time.Millisecond)
+	testutil.WaitUntil(t, "the clip is logged", isLogged)
 	require.Equal(t, 1, server.CountRows(t, "clips WHERE status = 'processing'"))
 }
 

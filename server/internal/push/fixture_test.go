@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/prometheus/client_golang/prometheus"
@@ -67,7 +66,7 @@ func (f fixture) raiseVoid(t *testing.T) testutil.Alert {
 
 func (f fixture) waitForRowCount(t *testing.T, source string, expectedCount int) {
 	t.Helper()
-	require.Eventually(t, func() bool { return f.CountRows(t, source) == expectedCount }, 30*time.Second, 10*time.Millisecond)
+	testutil.WaitUntil(t, source+" has the expected row count", func() bool { return f.CountRows(t, source) == expectedCount })
 }
 
 // sendDueDeliveries makes one attempt per due delivery, and returns what reached the gateway.
