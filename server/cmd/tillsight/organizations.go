@@ -8,7 +8,7 @@ import (
 	"tillsight/internal/provisioning"
 )
 
-const recordsEmailUsage = "`ADDRESS` that is mailed each new evidence link"
+const recordsEmailUsage = "`ADDRESS` that is notified when an evidence link is created or revoked"
 
 var organizationTable = recordTable[postgres.ListOrganizationsRow]{
 	header: []string{"ID", "NAME", "RECORDS EMAIL"},
