@@ -1,3 +1,4 @@
+import { getErrorCode } from './errors';
 import { httpClient } from './httpClient';
 import type { Transaction, TransactionPage } from './types';
 
@@ -18,4 +19,10 @@ export async function fetchTransaction(transactionId: string): Promise<Transacti
 export async function fetchTransactions(transactionIds: string[]): Promise<Transaction[]> {
   const response = await httpClient.get<TransactionPage>('/transactions', { params: { ids: transactionIds } });
   return response.data.items;
+}
+
+/** True for a record that is missing or outside the user's stores, and for the malformed id of a damaged link. */
+export function isAccessRefusal(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'not_found' || code === 'invalid_request';
 }

@@ -1,1 +1,25 @@
-export const transaction = {} as const;
+export const transaction = {
+  title: 'Transaction',
+  receiptNumber: 'Receipt {{number}}',
+  alertStatus: { new: 'New', reviewed: 'Reviewed' },
+  reviewedBy: 'Reviewed by {{name}} · {{date}}, {{time}}',
+  clips: 'Clips',
+  noClips: 'No camera has sent a clip for this transaction.',
+  watchClip: 'Watch clip',
+  openCamera: '{{camera}} camera, {{summary}}',
+  connectToWatch: 'Connect to watch clips',
+  createEvidence: 'Create evidence link',
+  noAccessHelp: 'Ask your administrator if you need it. The store system may also have deleted this transaction.',
+  backToFeed: 'Back to feed',
+  receipt: {
+    title: 'Receipt',
+    unnamedItem: 'Unnamed item',
+    unitPrice: '{{price}} each',
+    changedUnitPrice: '{{price}} each, was {{originalPrice}}',
+    noItems: 'No items',
+    noItemsHelp: 'Nothing was rung up in this transaction.',
+    tax: 'Tax',
+    total: 'Total',
+    tenders: { cash: 'Cash', card: 'Card', fuel_card: 'Fuel card', other: 'Other payment' },
+  },
+} as const;

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { Transaction } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Fill, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZE } from '@/constants/theme';
+
+interface CashierRowProps {
+  transaction: Transaction;
+  caption?: string;
+  onPress?: () => void;
+}
+
+export function CashierRow({ transaction, caption, onPress }: CashierRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = `${transaction.cashier_name ?? t('common.noCashier')} · ${transaction.register_label}`;
+  const content = (
+    <Container $gap={10}>
+      {transaction.cashier_name === null ? (
+        <Icon name="user-x" color="primaryText" />
+      ) : (
+        <Avatar name={transaction.cashier_name} fill="surface" />
+      )}
+      <Fill>
+        <AppText variant="label">{title}</AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </Fill>
+      {onPress && <Icon name="chevron-right" />}
+    </Container>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Touchable aria-label={caption ? `${title}, ${caption}` : title} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  );
+}
+
+const Container = styled(Row)`
+  min-height: ${SIZE.touchTarget}px;
+`;

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import type { Alert, Transaction } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Column, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { formatAmount } from '@/utils/money';
+import { formatStoreDateTime } from '@/utils/storeTime';
+
+import { AlertList } from './AlertList';
+import { CashierRow } from './CashierRow';
+
+interface TransactionSummaryProps {
+  transaction: Transaction;
+  focusedAlert: Alert | undefined;
+}
+
+export function TransactionSummary({ transaction, focusedAlert }: TransactionSummaryProps): ReactElement {
+  return (
+    <Column $gap={12}>
+      <Panel $gap={8}>
+        <Heading>
+          <StoreColumn $gap={2}>
+            <AppText variant="subtitle">{transaction.store_name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatStoreDateTime(transaction.started_at, transaction.started_at_zone)}
+            </AppText>
+          </StoreColumn>
+          <ShrinkingText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {formatAmount(transaction.total_cents, transaction.currency)}
+          </ShrinkingText>
+        </Heading>
+        <CashierRow transaction={transaction} />
+      </Panel>
+      {transaction.alerts.length > 0 && <AlertList transaction={transaction} focusedAlert={focusedAlert} />}
+    </Column>
+  );
+}
+
+const Panel = styled(Column)`
+  padding: ${SPACING.card}px ${SPACING.card}px 10px;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
+`;
+
+const Heading = styled(WrappingRow)`
+  column-gap: 10px;
+  row-gap: 4px;
+`;
+
+const StoreColumn = styled(Column)`
+  flex-grow: 1;
+  max-width: 100%;
+`;
