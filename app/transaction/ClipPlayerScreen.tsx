@@ -1,14 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ThemeProvider } from 'styled-components/native';
 
+import { TransactionPlayer } from '@/components/player/TransactionPlayer';
+import { TransactionFallback } from '@/components/transaction/TransactionFallback';
+import { Fill } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import type { RootScreenProps } from '@/constants/routes';
+import { darkTheme } from '@/constants/theme';
+import { usePlayerQueue } from '@/hooks/player/usePlayerQueue';
+import { usePlayerSettings } from '@/hooks/player/usePlayerSettings';
+import { useSensorOrientation } from '@/hooks/player/useSensorOrientation';
+import { useTransactionDetail } from '@/hooks/transaction/useTransactionDetail';
+import { selectIsContentHidden, useLockStore } from '@/store/lockStore';
 
-export function ClipPlayerScreen(): ReactElement {
+export function ClipPlayerScreen({ route }: RootScreenProps<'ClipPlayer'>): ReactElement {
   const { t } = useTranslation();
+  const { transactionId, clipId } = route.params;
+  const { transaction, query } = useTransactionDetail({ transactionId });
+  const queue = usePlayerQueue(transactionId);
+  const settings = usePlayerSettings();
+  const isContentHidden = useLockStore(selectIsContentHidden);
+  const isScreenVisible = useIsFocused() && !isContentHidden;
+  useSensorOrientation(isScreenVisible);
+
+  // A phone has few video decoders, so a covered player releases the one that it preloads with.
+  const preloadedTransaction = isScreenVisible ? queue.nextTransaction : undefined;
+  const mountedTransactions = [transaction, preloadedTransaction].filter((mounted) => mounted !== undefined);
+
   return (
-    <Screen>
-      <StackHeader title={t('common.appName')} />
-    </Screen>
+    <ThemeProvider theme={darkTheme}>
+      {isScreenVisible && <StatusBar style="light" />}
+      <Screen>
+        {transaction ? (
+          <Fill>
+            {mountedTransactions.map((mounted) => (
+              <TransactionPlayer
+                key={mounted.id}
+                transaction={mounted}
+                initialClipId={clipId}
+                settings={settings}
+                queue={queue}
+                isPreloading={mounted !== transaction}
+                isScreenVisible={isScreenVisible}
+              />
+            ))}
+          </Fill>
+        ) : (
+          <>
+            <StackHeader title={t('player.title')} />
+            <TransactionFallback query={query} />
+          </>
+        )}
+      </Screen>
+    </ThemeProvider>
   );
 }

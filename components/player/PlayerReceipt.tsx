@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+
+import type { Transaction } from '@/api/types';
+import { ReceiptRowView } from '@/components/receipt/ReceiptRowView';
+import { SPACING } from '@/constants/theme';
+import { useAutoScroll } from '@/hooks/player/useAutoScroll';
+import { usePlayback } from '@/hooks/player/usePlayback';
+import { selectActiveMarker } from '@/store/playbackStore';
+import { indexMarkersByRowId } from '@/utils/player/markers';
+import { buildReceiptRows, getReceiptRowId, type ReceiptRow } from '@/utils/receipt';
+
+/** The receipt, with the active event's row highlighted. Tapping a row seeks to its event. */
+export function PlayerReceipt({ transaction }: { transaction: Transaction }): ReactElement {
+  const markers = usePlayback((playback) => playback.markers);
+  const seekToMarker = usePlayback((playback) => playback.seekToMarker);
+  const activeEvent = usePlayback((playback) => selectActiveMarker(playback)?.event);
+  const activeRowId = activeEvent && getReceiptRowId(activeEvent, transaction);
+  const rows = useMemo(() => buildReceiptRows(transaction), [transaction]);
+  const markersByRowId = useMemo(() => indexMarkersByRowId(markers, transaction), [markers, transaction]);
+  const autoScrollProps = useAutoScroll<ReceiptRow>(rows.findIndex((row) => row.id === activeRowId));
+
+  const handleRowPress = useCallback(
+    (rowId: string) => {
+      const marker = markersByRowId.get(rowId);
+      if (marker) seekToMarker(marker);
+    },
+    [markersByRowId, seekToMarker],
+  );
+
+  return (
+    <FlashList
+      testID="player-receipt"
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => (
+        <ReceiptRowView
+          row={item}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          isHighlighted={item.id === activeRowId}
+          onPress={markersByRowId.has(item.id) ? handleRowPress : undefined}
+        />
+      )}
+      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 6, paddingBottom: SPACING.card }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...autoScrollProps}
+    />
+  );
+}

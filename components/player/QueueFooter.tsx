@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { Alert } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Fill, Row } from '@/components/ui/Layout';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
+import type { PlayerQueue } from '@/hooks/player/usePlayerQueue';
+import { useReturnToFeed } from '@/hooks/transaction/useReturnToFeed';
+import { formatCount } from '@/utils/feed/formatCount';
+
+import { ReviewStatus } from './ReviewStatus';
+
+interface QueueFooterProps {
+  alerts: Alert[];
+  queue: PlayerQueue;
+}
+
+export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = usePlayerLayout();
+  const returnToFeed = useReturnToFeed();
+  const { nextAlert, isLoading, remainingCount, isCountCapped, noVideoCount } = queue;
+  const isAtEnd = !nextAlert && !isLoading;
+  const nextLabel =
+    remainingCount > 0
+      ? t('player.nextAlertWithCount', { remaining: formatCount(remainingCount, isCountCapped) })
+      : t('player.nextAlert');
+
+  return (
+    <ScreenFooter>
+      {isAtEnd && (
+        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+          {t('player.endOfQueue')}
+          {noVideoCount > 0 && ` · ${t('player.noVideoCount', { count: noVideoCount })}`}
+        </AppText>
+      )}
+      <Actions $gap={8}>
+        {alerts.length > 0 && <ReviewStatus alerts={alerts} />}
+        <ButtonSlot>
+          {isAtEnd ? (
+            <Button isCompact={isCompact} label={t('transaction.backToFeed')} onPress={returnToFeed} />
+          ) : (
+            <Button
+              isCompact={isCompact}
+              label={nextLabel}
+              trailingIcon={isCompact ? undefined : 'arrow-right'}
+              isBusy={!nextAlert}
+              onPress={queue.openNextAlert}
+            />
+          )}
+        </ButtonSlot>
+      </Actions>
+    </ScreenFooter>
+  );
+}
+
+const Actions = styled(Row)`
+  justify-content: space-between;
+`;
+
+const ButtonSlot = styled(Fill)`
+  max-width: 236px;
+  margin-left: auto;
+`;

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { Circle } from 'react-native-svg';
+import styled, { useTheme } from 'styled-components/native';
+
+import type { Alert } from '@/api/types';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row, ShrinkingText } from '@/components/ui/Layout';
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import { usePlayback } from '@/hooks/player/usePlayback';
+import { selectReviewProgress } from '@/store/playbackStore';
+
+const RING = { cx: 10, cy: 10, r: 8, strokeWidth: 2.5, fill: 'none' };
+const RING_CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+/** Whether every one of `alerts` is reviewed, and until then how much of the required watch time has played. */
+export function ReviewStatus({ alerts }: { alerts: Alert[] }): ReactElement {
+  const { t } = useTranslation();
+  const isReviewed = alerts.every((alert) => alert.status === 'reviewed');
+  return (
+    <Container testID="review-status" $gap={7}>
+      {isReviewed ? <Icon name="check-circle" size={20} color="successText" /> : <ProgressRing />}
+      <ShrinkingText
+        variant="control"
+        color={isReviewed ? 'successText' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+      >
+        {t(isReviewed ? 'player.reviewed' : 'player.notReviewed')}
+      </ShrinkingText>
+    </Container>
+  );
+}
+
+function ProgressRing(): ReactElement {
+  const { colors } = useTheme();
+  const progress = usePlayback(selectReviewProgress);
+  return (
+    <Column>
+      <Svg width={20} height={20}>
+        <Circle {...RING} stroke={colors.border} />
+        <Circle
+          {...RING}
+          stroke={colors.primary}
+          strokeDasharray={[progress * RING_CIRCUMFERENCE, RING_CIRCUMFERENCE]}
+          transform="rotate(-90 10 10)"
+        />
+      </Svg>
+    </Column>
+  );
+}
+
+// Both labels fit this width, so the button beside it doesn't move when the status changes.
+const Container = styled(Row)`
+  min-width: 92px;
+`;

@@ -1,0 +1,34 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { Transaction } from '@/api/types';
+import type { RootNavigation } from '@/constants/routes';
+import { useReviewQueue } from '@/hooks/feed/useReviewQueue';
+import { useTransaction } from '@/hooks/transaction/useTransaction';
+import { hideToast } from '@/store/toastStore';
+
+export interface PlayerQueue extends ReturnType<typeof useReviewQueue> {
+  /** The transaction of `nextAlert`, once it has been preloaded. */
+  nextTransaction: Transaction | undefined;
+  openNextAlert: () => void;
+}
+
+export function usePlayerQueue(transactionId: string): PlayerQueue {
+  const navigation = useNavigation<RootNavigation>();
+  const queue = useReviewQueue(transactionId);
+  const nextTransactionId = queue.nextAlert?.transaction_id;
+  const nextTransaction = useTransaction(nextTransactionId).data;
+
+  /** Keeps the player's route mounted, and drops the routes between it and the tabs so that one Back leaves. */
+  function openNextAlert(): void {
+    // "Marked reviewed" would seem to describe the next alert.
+    hideToast();
+    navigation.dispatch((state) => {
+      const playerRoutes = state.routes
+        .slice(-1)
+        .map((route) => ({ ...route, params: { transactionId: nextTransactionId } }));
+      return CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), ...playerRoutes] });
+    });
+  }
+
+  return { ...queue, nextTransaction, openNextAlert };
+}

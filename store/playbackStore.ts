@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Clip, JournalEvent } from '@/api/types';
+import { computeStartOffset, getClipTime, limitClipToFile } from '@/utils/player/clips';
+import { buildMarkers, computeMarkerOffset, findActiveMarker, type Marker } from '@/utils/player/markers';
+import { advancePlayhead, computeReviewProgress, type Playhead } from '@/utils/player/playhead';
+
+const END_TOLERANCE_SECONDS = 0.1;
+
+interface PlaybackSource {
+  clip: Clip;
+  events: JournalEvent[];
+}
+
+export interface PlaybackState {
+  /** The camera that the user chose, or whose video has loaded. */
+  selectedClipId?: string;
+  source?: PlaybackSource;
+  /** The source's clip. While its video is loaded, its duration is limited to the file's. */
+  clip?: Clip;
+  /** Defined while the video is loaded. */
+  fileDurationSeconds?: number;
+  markers: Marker[];
+  playhead: Playhead;
+  /** Increments each time the video has to move to the playhead. */
+  seekCount: number;
+  selectedEventId?: string;
+  isPaused: boolean;
+  isScrubbing: boolean;
+}
+
+interface PlaybackActions {
+  setSource(source: PlaybackSource): void;
+  selectClip(clipId: string): void;
+  setFileDuration(fileDurationSeconds: number | undefined): void;
+  recordPosition(offsetSeconds: number, rate: number): void;
+  finishPlayback(rate: number): void;
+  seekToOffset(offsetSeconds: number, selectedEventId?: string): void;
+  seekToMarker(marker: Marker): void;
+  togglePlayback(): void;
+  setScrubbing(isScrubbing: boolean): void;
+  resetWatchTime(): void;
+}
+
+export type Playback = PlaybackState & PlaybackActions;
+export type PlaybackStore = StoreApi<Playback>;
+
+/** Creates the playback state of one transaction. Watch time accumulates across its cameras. */
+export function createPlaybackStore(initialClipId: string | undefined): PlaybackStore {
+  return createStore<Playback>((set, get) => {
+    function movePlayhead(offsetSeconds: number): Playhead {
+      return { ...get().playhead, offsetSeconds, sampledAtMs: performance.now() };
+    }
+
+    /** Keeps the wall-clock time of the playhead, or uses the start offset until playback has a position. */
+    function applySource(source: PlaybackSource, fileDurationSeconds: number | undefined): void {
+      const { clip: previousClip, playhead, seekCount } = get();
+      const clip = limitClipToFile(source.clip, fileDurationSeconds);
+      const offsetSeconds =
+        previousClip && seekCount > 0
+          ? computeMarkerOffset(getClipTime(previousClip, playhead.offsetSeconds), clip).offsetSeconds
+          : computeStartOffset(source.events, clip);
+      const markers = buildMarkers(source.events, clip);
+      set({ source, clip, markers, fileDurationSeconds, playhead: movePlayhead(offsetSeconds) });
+    }
+
+    return {
+      selectedClipId: initialClipId,
+      markers: [],
+      playhead: { offsetSeconds: 0, sampledAtMs: 0, playedSeconds: 0 },
+      seekCount: 0,
+      isPaused: false,
+      isScrubbing: false,
+
+      setSource(source) {
+        const { clip, fileDurationSeconds } = get();
+        applySource(source, source.clip.id === clip?.id ? fileDurationSeconds : undefined);
+      },
+      selectClip: (selectedClipId) => set({ selectedClipId }),
+      setFileDuration(fileDurationSeconds) {
+        const { source } = get();
+        if (source && fileDurationSeconds !== get().fileDurationSeconds) applySource(source, fileDurationSeconds);
+      },
+      recordPosition(offsetSeconds, rate) {
+        set({ playhead: advancePlayhead(get().playhead, { offsetSeconds, sampledAtMs: performance.now() }, rate) });
+      },
+      finishPlayback(rate) {
+        const { fileDurationSeconds, recordPosition } = get();
+        if (fileDurationSeconds === undefined) return;
+        recordPosition(fileDurationSeconds, rate);
+        set({ isPaused: true });
+      },
+      seekToOffset(offsetSeconds, selectedEventId) {
+        const { clip, seekCount } = get();
+        const playhead = movePlayhead(Math.min(Math.max(offsetSeconds, 0), clip?.duration_s ?? 0));
+        set({ playhead, selectedEventId, seekCount: seekCount + 1 });
+      },
+      seekToMarker: ({ offsetSeconds, event }) => get().seekToOffset(offsetSeconds, event.id),
+      togglePlayback() {
+        const { isPaused, playhead, fileDurationSeconds = Infinity, seekToOffset } = get();
+        if (isPaused && playhead.offsetSeconds >= fileDurationSeconds - END_TOLERANCE_SECONDS) seekToOffset(0);
+        set({ isPaused: !isPaused });
+      },
+      setScrubbing: (isScrubbing) => set({ isScrubbing }),
+      resetWatchTime: () => set({ playhead: { ...get().playhead, playedSeconds: 0 } }),
+    };
+  });
+}
+
+export function selectActiveMarker({ markers, playhead, selectedEventId }: PlaybackState): Marker | undefined {
+  return findActiveMarker(markers, playhead.offsetSeconds, selectedEventId);
+}
+
+export function selectReviewProgress({ playhead, fileDurationSeconds }: PlaybackState): number {
+  return computeReviewProgress(playhead.playedSeconds, fileDurationSeconds);
+}
+
+export function selectIsVideoLoaded(state: PlaybackState): boolean {
+  return state.fileDurationSeconds !== undefined;
+}
