@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { apiBaseUrl } from './apiBaseUrl';
 import { fakeDatePicker } from './services/fakeDatePicker';
+import { fakeOrientationService } from './services/fakeOrientationService';
 import { fakeSecretStorage } from './services/fakeSecretStorage';
 import { fakeSharingService } from './services/fakeSharingService';
 
@@ -11,6 +12,7 @@ const phoneServices: DeviceServices = { ...deviceServices, apiBaseUrl };
 const browserServices: DeviceServices = {
   ...phoneServices,
   datePicker: fakeDatePicker,
+  orientation: fakeOrientationService,
   secretStorage: fakeSecretStorage,
   sharing: fakeSharingService,
 };

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { datePicker, type DatePickerService } from './datePicker';
+import { orientationService, type OrientationService } from './orientationService';
 import { secretStorage, type SecretStorage } from './secretStorage';
 import { sharingService, type SharingService } from './sharingService';
 
@@ -8,6 +9,7 @@ import { sharingService, type SharingService } from './sharingService';
 export interface DeviceServices {
   apiBaseUrl: string;
   datePicker: DatePickerService;
+  orientation: OrientationService;
   secretStorage: SecretStorage;
   sharing: SharingService;
 }
@@ -15,6 +17,7 @@ export interface DeviceServices {
 export const deviceServices: DeviceServices = {
   apiBaseUrl: Constants.expoConfig?.extra?.apiBaseUrl,
   datePicker,
+  orientation: orientationService,
   secretStorage,
   sharing: sharingService,
 };
