@@ -17,8 +17,7 @@ func TestSignedURLsServeVideoAndThumbnail(t *testing.T) {
 	server, store, client := startWithReviewer(t)
 	alert := server.CreateAlert(t, store)
 	clip := server.CreateClip(t, alert.TransactionID, func(clip *postgres.Clip) { clip.VideoKey = new("café 1/10:00+05 #2?100%.mp4") })
-	server.PutObject(t, *clip.VideoKey, []byte("video"))
-	server.PutObject(t, *clip.ThumbKey, []byte("thumbnail"))
+	server.PutClipObjects(t, clip)
 	storageClient := testutil.NewClient(t, "", "")
 
 	require.Equal(t, "video", storageClient.Get(t, getSignedURL(t, client, clip, "playback").URL).Body)

@@ -17,6 +17,7 @@ import (
 
 	"tillsight/internal/config"
 	"tillsight/internal/media"
+	"tillsight/internal/postgres"
 )
 
 // GetRedisURL returns REDIS_URL, or the URL of a fake that runs until the test ends.
@@ -51,21 +52,30 @@ type Bucket struct {
 	S3Config config.S3
 }
 
-// CreateBucket creates a bucket on the server in settings, and deletes it when the test ends.
+// CreateBucket creates a bucket with a random name on the server in settings.
 func CreateBucket(t testing.TB, settings config.S3) *Bucket {
 	t.Helper()
 	settings.Bucket = "test-" + uuid.NewString()
 	bucket := &Bucket{S3: media.NewClient(settings), S3Config: settings}
 	_, err := bucket.S3.CreateBucket(t.Context(), &s3.CreateBucketInput{Bucket: &settings.Bucket})
 	require.NoError(t, err)
-	t.Cleanup(func() {
-		for _, key := range bucket.ListObjectKeys(t) {
-			bucket.DeleteObject(t, key)
-		}
-		_, err := bucket.S3.DeleteBucket(context.WithoutCancel(t.Context()), &s3.DeleteBucketInput{Bucket: &settings.Bucket})
-		require.NoError(t, err)
-	})
 	return bucket
+}
+
+func (b *Bucket) deleteBucket(t testing.TB) {
+	t.Helper()
+	for _, key := range b.ListObjectKeys(t) {
+		b.DeleteObject(t, key)
+	}
+	_, err := b.S3.DeleteBucket(context.WithoutCancel(t.Context()), &s3.DeleteBucketInput{Bucket: &b.S3Config.Bucket})
+	require.NoError(t, err)
+}
+
+// PutClipObjects uploads the texts "video" and "thumbnail" to the keys of clip.
+func (b *Bucket) PutClipObjects(t testing.TB, clip postgres.Clip) {
+	t.Helper()
+	b.PutObject(t, *clip.VideoKey, []byte("video"))
+	b.PutObject(t, *clip.ThumbKey, []byte("thumbnail"))
 }
 
 // PutObject uploads content, as the store platform does.

@@ -7,9 +7,11 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"tillsight/internal/openapi"
+	"tillsight/internal/postgres"
 )
 
 // Client calls the API with one session's token. A JSON response that violates openapi.yaml is an error.
@@ -49,21 +51,29 @@ func NewClient(t testing.TB, baseURL, token string) *Client {
 // SignIn starts a session for user on the server at baseURL.
 func SignIn(t testing.TB, baseURL string, user User) *Client {
 	t.Helper()
-	session := DecodeOK[openapi.Session](t, NewClient(t, baseURL, "").PostCredentials(t, user.Phone, user.Password))
+	anonymousClient := NewClient(t, baseURL, "")
+	anonymousClient.Header.Set("Connection", "close")
+	session := DecodeOK[openapi.Session](t, anonymousClient.PostCredentials(t, user.Phone, user.Password))
 	client := NewClient(t, baseURL, session.Token)
 	client.User = user
 	return client
 }
 
-// Send makes a request to path. A body that is not empty is sent as JSON.
-func (c *Client) Send(t testing.TB, method, path, body string) Response {
+// NewRequest builds a request to path. A body that is not empty is declared as JSON.
+func (c *Client) NewRequest(t testing.TB, method, path, body string) *http.Request {
 	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), method, c.BaseURL+path, strings.NewReader(body))
 	require.NoError(t, err)
 	if body != "" {
 		request.Header.Set("Content-Type", "application/json")
 	}
-	response, err := c.HTTP.Do(request)
+	return request
+}
+
+// Send makes the request that NewRequest builds, and reads the whole response.
+func (c *Client) Send(t testing.TB, method, path, body string) Response {
+	t.Helper()
+	response, err := c.HTTP.Do(c.NewRequest(t, method, path, body))
 	require.NoError(t, err)
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
@@ -89,6 +99,14 @@ func (c *Client) Post(t testing.TB, path string, body any) Response {
 func (c *Client) PostCredentials(t testing.TB, phone, password string) Response {
 	t.Helper()
 	return c.Post(t, "/auth/login", openapi.Credentials{Phone: phone, Password: password})
+}
+
+// PostEvidence requests a new evidence package that contains clip.
+func (c *Client) PostEvidence(t testing.TB, clip postgres.Clip) Response {
+	t.Helper()
+	return c.Post(t, "/evidence", openapi.EvidencePackageInput{
+		ID: uuid.New(), TransactionID: clip.TransactionID, Title: "Void", ClipIDs: []uuid.UUID{clip.ID}, ExpiresInDays: 7,
+	})
 }
 
 // DecodeOK requires status 200, and returns the decoded body.

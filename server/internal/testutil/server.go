@@ -39,6 +39,7 @@ func StartServer(t testing.TB, overrides ...func(*Options)) *Server {
 	t.Helper()
 	databaseURL := postgrestest.CreateDatabase(t)
 	bucket := CreateBucket(t, GetS3Config(t))
+	t.Cleanup(func() { bucket.deleteBucket(t) })
 	backends := &Server{
 		Fixtures: NewFixtures(t, postgrestest.OpenURL(t, databaseURL)),
 		Bucket:   bucket,
