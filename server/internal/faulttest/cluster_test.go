@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tillsight/internal/config"
-	"tillsight/internal/openapi"
 	"tillsight/internal/postgres"
 	"tillsight/internal/postgres/postgrestest"
 	"tillsight/internal/testutil"

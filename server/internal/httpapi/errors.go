@@ -43,6 +43,11 @@ var errorCodeBySentinel = map[error]openapi.ErrorCode{
 	stream.ErrTooManyConnections: openapi.ErrorCodeTooManyStreams,
 }
 
+var (
+	errRouteNotFound    = newAPIError(openapi.ErrorCodeNotFound, "no route matches the path")
+	errMethodNotAllowed = newAPIError(openapi.ErrorCodeMethodNotAllowed, "the route does not support the method")
+)
+
 // apiError is an error that the client receives as it is.
 type apiError openapi.Error
 
@@ -101,8 +106,4 @@ func writeError(w http.ResponseWriter, r *http.Request, err error) {
 	w.WriteHeader(status)
 	// A write fails only when the client has disconnected.
 	_ = json.NewEncoder(w).Encode(body)
-}
-
-func newErrorHandler(code openapi.ErrorCode, message string) http.HandlerFunc {
-	return func(w http.ResponseWriter, r *http.Request) { writeError(w, r, newAPIError(code, message)) }
 }

@@ -67,8 +67,8 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	}
 	router.Use(s.observeRequests, recoverPanics)
 	router.Use(middleware.SetHeader("Cache-Control", "no-store"), middleware.SetHeader("X-Content-Type-Options", "nosniff"))
-	router.NotFound(newErrorHandler(openapi.ErrorCodeNotFound, "no route matches the path"))
-	router.MethodNotAllowed(newErrorHandler(openapi.ErrorCodeMethodNotAllowed, "the route does not support the method"))
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) { writeError(w, r, errRouteNotFound) })
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) { writeError(w, r, errMethodNotAllowed) })
 
 	// NetInfo's reachability check sends HEAD by default.
 	router.Head("/healthz", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusOK) })

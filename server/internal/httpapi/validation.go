@@ -39,7 +39,12 @@ func defineFormat[T any](name string, parse func(string) (T, error)) {
 func newValidator(document *openapi3.T) func(http.Handler) http.Handler {
 	return nethttpmiddleware.OapiRequestValidatorWithOptions(document, &nethttpmiddleware.Options{
 		Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, _ nethttpmiddleware.ErrorHandlerOpts) {
+		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, options nethttpmiddleware.ErrorHandlerOpts) {
+			// Unlike chi, the validator's router matches no path with an empty parameter.
+			if options.MatchedRoute == nil {
+				writeError(w, r, errRouteNotFound)
+				return
+			}
 			writeRequestError(w, r, err)
 		},
 	})
