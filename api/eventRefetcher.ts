@@ -3,7 +3,6 @@ import { waitForDelay } from '@/utils/feed/waitForDelay';
 import { listCachedAlerts, patchFeedRows } from './alertCache';
 import { alertKeys } from './alerts';
 import { queryClient } from './queryClient';
-import { reviewKeys } from './reviews';
 import { fetchTransactions, TRANSACTION_BATCH_SIZE, transactionKeys } from './transactions';
 import type { StreamEvent } from './types';
 
@@ -16,9 +15,6 @@ function collectTransactionIds(records: { transaction_id: string }[]): Set<strin
 
 async function invalidateAffectedQueries(events: StreamEvent[]): Promise<void> {
   const transactionIds = collectTransactionIds(events);
-  if (events.some((event) => event.type === 'alert_reviewed')) {
-    void queryClient.invalidateQueries({ queryKey: reviewKeys.all, refetchType: 'none' });
-  }
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: alertKeys.counts }),
     queryClient.invalidateQueries({

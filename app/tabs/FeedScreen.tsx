@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertList } from '@/components/feed/AlertList';
 import { ViewSwitch } from '@/components/feed/ViewSwitch';
+import { FilterButton } from '@/components/filters/FilterButton';
+import { FilterChips } from '@/components/filters/FilterChips';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -21,9 +23,11 @@ export function FeedScreen(): ReactElement {
           label={t('feed.cashierPatterns')}
           onPress={() => navigation.navigate('CashierPatterns')}
         />
+        <FilterButton />
       </TabHeader>
       <ChipRow>
         <ViewSwitch />
+        <FilterChips />
       </ChipRow>
       <AlertList />
     </Screen>

@@ -18,6 +18,7 @@ import { formatAmount } from '@/utils/money';
 import { formatRelativeTime, formatStoreDateTime } from '@/utils/storeTime';
 
 import { AlertCard } from './AlertCard';
+import { RowLine } from './RowLine';
 
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +27,6 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
   const amount = formatAmount(alert.amount_cents, alert.currency);
   const cashierName = alert.cashier_name ?? t('common.noCashier');
   const clipStatus = alert.clip_status ?? 'missing';
-  const lineCount = isLargeText ? 2 : 1;
   const labelParts = [
     t(`common.alertTypes.${alert.type}`),
     amount,
@@ -59,7 +59,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
             <ShrinkingText variant="amount">{amount}</ShrinkingText>
           </Line>
           <Line $wraps={false}>
-            <ShrinkingText variant="subtitle" numberOfLines={lineCount}>
+            <ShrinkingText variant="subtitle" numberOfLines={isLargeText ? 3 : 1}>
               {alert.store_name}
             </ShrinkingText>
             {alert.status === 'reviewed' ? (
@@ -68,17 +68,14 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
               <UnreviewedDot />
             )}
           </Line>
-          <Line $wraps>
-            <ShrinkingText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={lineCount}
-              style={!isLargeText && { flex: 1 }}
-            >
-              {alert.register_label} · {cashierName}
-            </ShrinkingText>
+          <RowLine
+            variant="caption"
+            color="textSecondary"
+            text={`${alert.register_label} · ${cashierName}`}
+            isStacked={isLargeText}
+          >
             <RelativeTime instant={alert.raised_at} />
-          </Line>
+          </RowLine>
         </Fill>
       </AlertCard>
     </Touchable>

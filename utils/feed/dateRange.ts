@@ -42,6 +42,12 @@ export function applyPreset(range: DateRange, preset: DatePreset, stores: Store[
   return preset === 'custom' ? { preset, ...getDateBounds(range, stores) } : { preset };
 }
 
+/** Sets `bound` to `date`. The other bound follows when `from` would be after `to`. */
+export function setDateBound(range: CustomDateRange, bound: keyof DateBounds, date: string): CustomDateRange {
+  const { from, to }: DateBounds = { ...range, [bound]: date };
+  return from && to && from > to ? { preset: 'custom', from: date, to: date } : { preset: 'custom', from, to };
+}
+
 /** Returns a label such as "Jan 9", with the year when it isn't the current one. */
 export function formatCalendarDate(calendarDate: string): string {
   const date = parseISO(calendarDate);

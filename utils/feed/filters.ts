@@ -6,6 +6,8 @@ import { getDateBounds, type DateRange } from './dateRange';
 /** The largest number of ids that the `stores` parameter accepts. */
 export const MAX_SELECTED_STORE_COUNT = 100;
 
+export const FEED_DATE_PRESETS = ['today', 'last7Days', 'last30Days', 'custom'] as const;
+
 /** An empty list matches every value. */
 export interface FeedFilters {
   view: 'all' | 'toReview';

@@ -18,11 +18,11 @@ export function formatShortAmount(amountCents: number, currency: string): string
  * The server compares minor units, so 500 is "$5+" in USD and "¥500+" in JPY. The label has one figure for each size of
  * minor unit in `currencies`, without a symbol when several currencies share it.
  */
-export function formatMinimumAmount(amountCents: number, currencies: string[]): string {
+export function formatMinimumAmount(amountCents: number, currencies: string[], separator = ' / '): string {
   const digitCounts = currencies.length > 0 ? currencies.map(getMinorUnitDigits) : [DEFAULT_MINOR_UNIT_DIGITS];
   const labels = [...new Set(digitCounts)].map((digitCount) => {
     const [currency, ...others] = currencies.filter((code) => getMinorUnitDigits(code) === digitCount);
     return currency && others.length === 0 ? formatShortAmount(amountCents, currency) : amountCents / 10 ** digitCount;
   });
-  return labels.map((label) => `${label}+`).join(' / ');
+  return labels.map((label) => `${label}+`).join(separator);
 }
