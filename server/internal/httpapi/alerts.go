@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"tillsight/internal/openapi"
 	"tillsight/internal/postgres"
 )
@@ -21,18 +23,10 @@ func (s *server) ListAlerts(ctx context.Context, request openapi.ListAlertsReque
 	if err != nil {
 		return nil, err
 	}
-	rows, err := s.Database.ListAlerts(ctx, postgres.ListAlertsParams{
-		StoreIDs:       selectStoreIDs(ctx, params.Stores),
-		Types:          convertTypeFilter(params.Types),
-		CashierID:      params.Cashier,
-		FromDate:       convertDate(params.From),
-		ToDate:         convertDate(params.To),
-		Status:         (*string)(params.Status),
-		MinAmountCents: params.MinAmountCents,
-		CursorRaisedAt: cursor.Time,
-		CursorID:       cursor.ID,
-		RowLimit:       getRowLimit(*params.Limit),
-	})
+	scope := buildScope(ctx, params.Stores, params.From, params.To)
+	filter := buildAlertFilter(params.Types, params.Cashier, params.Status, params.MinAmountCents)
+	page := postgres.Page{CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: getRowLimit(*params.Limit)}
+	rows, err := s.Database.ListAlerts(ctx, scope, filter, page)
 	if err != nil {
 		return nil, fmt.Errorf("list alerts: %w", err)
 	}
@@ -47,22 +41,15 @@ func (s *server) ListAlerts(ctx context.Context, request openapi.ListAlertsReque
 
 func (s *server) CountAlerts(ctx context.Context, request openapi.CountAlertsRequestObject) (openapi.CountAlertsResponseObject, error) {
 	params := request.Params
-	counts, err := s.Database.CountAlerts(ctx, postgres.CountAlertsParams{
-		StoreIDs:       selectStoreIDs(ctx, params.Stores),
-		Types:          convertTypeFilter(params.Types),
-		CashierID:      params.Cashier,
-		FromDate:       convertDate(params.From),
-		ToDate:         convertDate(params.To),
-		Status:         (*string)(params.Status),
-		MinAmountCents: params.MinAmountCents,
-		RowLimit:       maxAlertCount,
-	})
+	scope := buildScope(ctx, params.Stores, params.From, params.To)
+	filter := buildAlertFilter(params.Types, params.Cashier, params.Status, params.MinAmountCents)
+	counts, err := s.Database.CountAlerts(ctx, scope, filter, maxAlertCount)
 	if err != nil {
 		return nil, fmt.Errorf("count alerts: %w", err)
 	}
 	return openapi.CountAlerts200JSONResponse{
-		Count:        int(counts.AlertCount),
-		NoVideoCount: int(counts.NoVideoCount),
+		Count:        counts.AlertCount,
+		NoVideoCount: counts.NoVideoCount,
 		IsCapped:     counts.AlertCount == maxAlertCount,
 	}, nil
 }
@@ -75,12 +62,12 @@ func (s *server) GetAlert(ctx context.Context, request openapi.GetAlertRequestOb
 	return openapi.GetAlert200JSONResponse(s.convertAlert(ctx, row)), nil
 }
 
-// convertTypeFilter returns nil, which matches every type, when the parameter is absent.
-func convertTypeFilter(alertTypes *[]openapi.AlertType) []string {
-	if alertTypes == nil {
-		return nil
+func buildAlertFilter(alertTypes *[]openapi.AlertType, cashierID *uuid.UUID, status *openapi.AlertStatus, minAmountCents *int32) postgres.AlertFilter {
+	filter := postgres.AlertFilter{CashierID: cashierID, Status: (*string)(status), MinAmountCents: minAmountCents}
+	if alertTypes != nil {
+		filter.Types = convertAll(*alertTypes, func(alertType openapi.AlertType) string { return string(alertType) })
 	}
-	return convertAll(*alertTypes, func(alertType openapi.AlertType) string { return string(alertType) })
+	return filter
 }
 
 func (s *server) convertAlerts(ctx context.Context, rows []postgres.AlertDetail) []openapi.Alert {

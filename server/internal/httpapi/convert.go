@@ -1,11 +1,14 @@
 package httpapi
 
 import (
+	"context"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 
 	"tillsight/internal/openapi"
+	"tillsight/internal/postgres"
 	"tillsight/internal/storetime"
 )
 
@@ -16,6 +19,11 @@ func convertAll[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 		items[index] = convert(row)
 	}
 	return items
+}
+
+// buildScope selects the caller's stores, narrowed to requestedStoreIDs when that parameter is present.
+func buildScope(ctx context.Context, requestedStoreIDs *[]uuid.UUID, from, to *types.Date) postgres.Scope {
+	return postgres.Scope{StoreIDs: selectStoreIDs(ctx, requestedStoreIDs), FromDate: convertDate(from), ToDate: convertDate(to)}
 }
 
 func convertDate(date *types.Date) *time.Time {

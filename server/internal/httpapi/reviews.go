@@ -42,15 +42,8 @@ func (s *server) ListReviews(ctx context.Context, request openapi.ListReviewsReq
 	if *params.Scope == openapi.ReviewScopeMine {
 		userID = &principal.User.ID
 	}
-	rows, err := s.Database.ListReviews(ctx, postgres.ListReviewsParams{
-		StoreIDs:         principal.StoreIDs,
-		UserID:           userID,
-		FromDate:         convertDate(params.From),
-		ToDate:           convertDate(params.To),
-		CursorReviewedAt: cursor.Time,
-		CursorID:         cursor.ID,
-		RowLimit:         getRowLimit(*params.Limit),
-	})
+	page := postgres.Page{CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: getRowLimit(*params.Limit)}
+	rows, err := s.Database.ListReviews(ctx, buildScope(ctx, nil, params.From, params.To), userID, page)
 	if err != nil {
 		return nil, fmt.Errorf("list reviews: %w", err)
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 const (
@@ -41,7 +42,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	poolConfig.ConnConfig.RuntimeParams["statement_timeout"] = statementTimeout
 	// JIT compilation takes longer than any of these queries runs.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
-	poolConfig.AfterConnect = registerUTCTimestamps
+	poolConfig.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
@@ -70,8 +71,10 @@ func (d *Database) RunInSnapshot(ctx context.Context, run func(*Queries) error) 
 	return pgx.BeginTxFunc(ctx, d.Pool, options, func(tx pgx.Tx) error { return run(d.WithTx(tx)) })
 }
 
-// registerUTCTimestamps makes scanned timestamps independent of the process's time zone.
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	// By default pgx converts each uuid.UUID through its text form, which takes milliseconds for 2,000 store ids.
+	pgxuuid.Register(connection.TypeMap())
+	// Makes scanned timestamps independent of the process's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
