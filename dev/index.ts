@@ -1,8 +1,10 @@
-import { createApp } from '@/app/createApp';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
-
-import { devServices } from './devServices';
+import { createDevApp } from './createDevApp';
+import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback';
 import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
 
-registerRootComponent(isDesktopWindow() ? PhoneFrame : createApp(devServices));
+if (Platform.OS === 'web') ignoreInterruptedPlayback();
+
+registerRootComponent(isDesktopWindow() ? PhoneFrame : createDevApp());

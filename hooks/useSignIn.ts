@@ -3,7 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorCode, isConnectionError } from '@/api/errors';
 import { createSession } from '@/api/session';
 import type { Credentials } from '@/api/types';
+import { eraseDisabledAccount, startSession } from '@/store/session/lifecycle';
 import { useSessionStore, type SessionEndReason } from '@/store/sessionStore';
+
+import { useServices } from './useServices';
 
 export type SignInFailure = SessionEndReason | 'invalidCredentials' | 'tooManyAttempts' | 'noConnection' | 'server';
 
@@ -30,10 +33,16 @@ function classifyError(error: unknown): SignInFailure {
 }
 
 export function useSignIn(): SignIn {
-  const startSession = useSessionStore((state) => state.startSession);
+  const services = useServices();
   const endReason = useSessionStore((state) => state.endReason);
-  // gcTime 0 drops the mutation, whose variables hold the password, when the form unmounts.
-  const mutation = useMutation({ mutationFn: createSession, onSuccess: (session) => startSession(session), gcTime: 0 });
+  const mutation = useMutation({
+    mutationFn: async (credentials: Credentials) => startSession(services, await createSession(credentials)),
+    onError: (error, { phone }) => {
+      if (getErrorCode(error) === 'account_disabled') void eraseDisabledAccount(services, phone);
+    },
+    // Drops the mutation, whose variables hold the password, when the form unmounts.
+    gcTime: 0,
+  });
 
   const attemptFailure = mutation.isError ? classifyError(mutation.error) : null;
   return {

@@ -2,7 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { INITIAL_LOCK_STATE, reduceLockState, type LockEvent, type LockState } from '@/utils/lockMachine';
+import {
+  INITIAL_LOCK_STATE,
+  reduceLockState,
+  type ClockReading,
+  type LockEvent,
+  type LockState,
+} from '@/utils/lockMachine';
 
 export const useLockStore = create<LockState>()(
   persist(() => INITIAL_LOCK_STATE, {
@@ -12,6 +18,10 @@ export const useLockStore = create<LockState>()(
     skipHydration: true,
   }),
 );
+
+export function readClocks(): ClockReading {
+  return { wallMs: Date.now(), monotonicMs: performance.now() };
+}
 
 export function dispatchLockEvent(event: LockEvent): void {
   useLockStore.setState((state) => reduceLockState(state, event));

@@ -1,22 +1,19 @@
 import { create } from 'zustand';
 
-import type { Session } from '@/api/types';
-
 /** Why the server ended the last session. */
 export type SessionEndReason = 'sessionExpired' | 'accountDisabled';
 
-interface SessionState {
-  isRestored: boolean;
-  session: { token: string; userId: string } | null;
-  endReason: SessionEndReason | null;
-  startSession: (session: Session) => void;
-  endSession: (endReason: SessionEndReason | null) => void;
+export interface ActiveSession {
+  token: string;
+  userId: string;
 }
 
-export const useSessionStore = create<SessionState>((set) => ({
-  isRestored: false,
-  session: null,
-  endReason: null,
-  startSession: ({ token, user }) => set({ session: { token, userId: user.id }, endReason: null }),
-  endSession: (endReason) => set({ session: null, endReason }),
-}));
+interface SessionState {
+  /** False until the stored session, lock setting and cache have been read. */
+  isRestored: boolean;
+  session: ActiveSession | null;
+  endReason: SessionEndReason | null;
+}
+
+/** Changed only by `session/lifecycle.ts`. */
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null, endReason: null }));

@@ -25,7 +25,7 @@ export interface LockState {
 
 export type LockEvent =
   | { type: 'sessionRestored' }
-  | { type: 'sessionChanged' }
+  | { type: 'sessionEnded' }
   | { type: 'settingChanged'; isEnabled: boolean | null }
   | { type: 'appStatusChanged'; appStatus: LockState['appStatus']; now: ClockReading }
   | { type: 'promptOpened' }
@@ -33,7 +33,12 @@ export type LockEvent =
 
 const UNLOCKED = { isLocked: false, promptStatus: 'idle', failureCount: 0, isPasscodeOffered: false } as const;
 
-export const INITIAL_LOCK_STATE: LockState = { ...UNLOCKED, isEnabled: null, appStatus: 'active', backgroundedAt: null };
+export const INITIAL_LOCK_STATE: LockState = {
+  ...UNLOCKED,
+  isEnabled: null,
+  appStatus: 'active',
+  backgroundedAt: null,
+};
 
 function hasTimedOut(start: ClockReading, end: ClockReading): boolean {
   const wallElapsedMs = end.wallMs - start.wallMs;
@@ -70,7 +75,7 @@ export function reduceLockState(state: LockState, event: LockEvent): LockState {
   switch (event.type) {
     case 'sessionRestored':
       return applyLock(state);
-    case 'sessionChanged':
+    case 'sessionEnded':
       return { ...state, ...UNLOCKED };
     case 'settingChanged':
       return { ...state, isEnabled: event.isEnabled };

@@ -7,10 +7,16 @@ import { ReviewLogScreen } from '@/app/tabs/ReviewLogScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { TabBar } from '@/components/ui/TabBar';
 import type { TabParamList } from '@/constants/routes';
+import { useOpenRequestedAlert } from '@/hooks/push/useOpenRequestedAlert';
+import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** Stays mounted from the end of Biometric setup until the session ends. */
 export function TabNavigator(): ReactElement {
+  usePushNotifications();
+  useOpenRequestedAlert();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />

@@ -1,4 +1,4 @@
-import { useEffect, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,9 +32,10 @@ export function SheetPanel({ title, onClose, footer, isFullHeight = false, child
   const insets = useSafeAreaInsets();
   const sheetId = useId();
   const isTopSheet = useSheetStore((state) => state.sheetIds.at(-1) === sheetId);
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    return registerSheet(sheetId);
+    return registerSheet(sheetId, () => closeSheet());
   }, [sheetId]);
 
   const dragOffset = useSharedValue(0);

@@ -1,1 +1,37 @@
-export const settings = {} as const;
+export const settings = {
+  roles: { reviewer: 'Reviewer at {{organization}}', admin: 'Admin at {{organization}}' },
+  profileUnavailable: 'Couldn’t load your profile',
+  stores: {
+    title: 'Your stores',
+    none: 'No assigned stores',
+    noneHelp: 'Ask your administrator for access.',
+    single: '1 assigned store',
+    multiple: '{{storeCount}} assigned stores',
+    all: 'All {{storeCount}} stores',
+    search: 'Search by name or number',
+    code: 'Store {{code}}',
+  },
+  security: {
+    title: 'Security',
+    lock: 'Lock with {{method}}',
+    unavailable: 'Set a passcode on this phone to use the lock.',
+  },
+  notifications: {
+    title: 'Notifications',
+    master: 'Push notifications',
+    channelName: 'Alerts',
+    permissionDenied: 'Notifications off in system settings',
+    openSettings: 'Open Settings',
+    serverDisabled: 'Push notifications are unavailable. Your organization hasn’t set them up.',
+    registrationFailed: 'Push notifications are unavailable on this phone right now. Alerts still appear in the feed.',
+    saveFailed: 'Couldn’t save. Check your connection.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'This removes saved alerts and receipts from this phone, and stops its notifications.',
+    singlePendingReview: '1 review hasn’t been sent and will be lost. Connect first to keep it.',
+    multiplePendingReviews: '{{reviewCount}} reviews haven’t been sent and will be lost. Connect first to keep them.',
+  },
+  version: 'Tillsight {{version}}',
+} as const;

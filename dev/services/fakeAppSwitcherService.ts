@@ -1,0 +1,7 @@
+import type { AppSwitcherService } from '@/services/appSwitcherService';
+
+/** A browser has no app switcher. */
+export const fakeAppSwitcherService: AppSwitcherService = {
+  hideSnapshot: async () => undefined,
+  showSnapshot: async () => undefined,
+};

@@ -1,0 +1,10 @@
+type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+
+/** Returns a function that runs tasks one at a time, in order. A rejected task doesn't stop later ones. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask = Promise.resolve();
+  return (task) => {
+    lastTask = lastTask.then(task, task);
+    return lastTask;
+  };
+}
