@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { AlertType, CashierStats } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Fill, Row, WrappingRow } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { describeCounts, formatRateRatio, getComparisonNote } from '@/utils/patterns/describeStats';
+
+import { RateBar } from './RateBar';
+
+interface CashierStatsRowProps {
+  stats: CashierStats;
+  alertType: AlertType | undefined;
+  onPress: (stats: CashierStats) => void;
+}
+
+export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { cashier, rate_ratio: rateRatio } = stats;
+  const isUnusuallyHigh = stats.assessment === 'unusually_high';
+  const counts = describeCounts(t, stats, alertType);
+  const note = getComparisonNote(t, stats);
+  const accessibilityLabel = [
+    cashier.name,
+    cashier.store_name,
+    rateRatio === null ? counts : t('patterns.context.ratio', { summary: counts, ratio: formatRateRatio(rateRatio) }),
+    isUnusuallyHigh && t('patterns.unusuallyHigh'),
+    note,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Container aria-label={accessibilityLabel} onPress={() => onPress(stats)}>
+      <WrappingRow $gap={8}>
+        <Names>
+          <AppText variant="label">{cashier.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {cashier.store_name}
+          </AppText>
+        </Names>
+        <Row $gap={8}>
+          {isUnusuallyHigh && <Badge tone="primary" label={t('patterns.unusuallyHigh')} />}
+          {rateRatio !== null && <AppText variant="amount">{formatRateRatio(rateRatio)}</AppText>}
+        </Row>
+      </WrappingRow>
+      {rateRatio !== null && <RateBar rateRatio={rateRatio} isHighlighted={isUnusuallyHigh} />}
+      <Row $gap={8}>
+        <Fill $gap={2}>
+          {note !== undefined && <AppText variant="caption">{note}</AppText>}
+          <AppText variant="caption" color="textSecondary">
+            {counts}
+          </AppText>
+        </Fill>
+        <Icon name="chevron-right" size={16} color="textSecondary" />
+      </Row>
+    </Container>
+  );
+}
+
+const Container = styled(Touchable)`
+  gap: 9px;
+  padding: ${SPACING.card}px;
+`;
+
+const Names = styled(Column)`
+  flex-grow: 1;
+  flex-basis: 80px;
+`;

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { AlertType, CashierStatsPage } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { PaddedCard } from '@/components/ui/Card';
+import { Column, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { formatAmounts } from '@/utils/patterns/describeStats';
+
+import { BaselineMark } from './RateBar';
+
+const NO_AMOUNT = '—';
+
+interface StatsSummaryProps {
+  /** Undefined while loading. */
+  totals: CashierStatsPage | undefined;
+  alertType: AlertType | undefined;
+}
+
+/** The totals of the selected stores, the method, and the legend of the bars. */
+export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Container $gap={12}>
+      <Cards $gap={SPACING.list}>
+        <FigureCard
+          label={t(`patterns.countLabels.${alertType ?? 'all'}`)}
+          figure={totals?.alert_count.toLocaleString('en-US')}
+        />
+        <FigureCard
+          label={t(`patterns.amountLabels.${alertType ?? 'all'}`)}
+          figure={totals && (formatAmounts(totals.amounts).join('\n') || NO_AMOUNT)}
+        />
+      </Cards>
+      <AppText variant="caption" color="textSecondary">
+        {t('patterns.method')}
+      </AppText>
+      <Row $gap={8}>
+        <BaselineMark />
+        <ShrinkingText variant="caption">{t('patterns.legend')}</ShrinkingText>
+      </Row>
+    </Container>
+  );
+}
+
+function FigureCard({ label, figure }: { label: string; figure: string | undefined }): ReactElement {
+  return (
+    <GrowingCard $gap={2}>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      {figure === undefined ? (
+        <Skeleton>
+          <SkeletonBlock $width={80} $height={TYPOGRAPHY.figure.lineHeight ?? 0} />
+        </Skeleton>
+      ) : (
+        <AppText variant="figure">{figure}</AppText>
+      )}
+    </GrowingCard>
+  );
+}
+
+const Container = styled(Column)`
+  padding: 4px 0px ${SPACING.list}px;
+`;
+
+const Cards = styled(WrappingRow)`
+  align-items: stretch;
+`;
+
+const GrowingCard = styled(PaddedCard)`
+  flex-grow: 1;
+  max-width: 100%;
+`;
