@@ -9,6 +9,7 @@ import { Fill } from '@/components/ui/Layout';
 import { SelectionMark } from '@/components/ui/OptionRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
+import { formatOffset } from '@/utils/player/formatOffset';
 import { formatStoreTime } from '@/utils/storeTime';
 
 interface EvidenceClipOptionProps {
@@ -21,10 +22,7 @@ export function EvidenceClipOption({ clip, isIncluded, onChange }: EvidenceClipO
   const { t } = useTranslation();
   const isReady = clip.status === 'ready';
   const caption = {
-    ready: t('evidence.form.clipSpan', {
-      seconds: clip.duration_s,
-      time: formatStoreTime(clip.starts_at, clip.starts_at_zone),
-    }),
+    ready: `${formatOffset(clip.duration_s)} · ${formatStoreTime(clip.starts_at, clip.starts_at_zone)}`,
     processing: t('evidence.form.stillProcessing'),
     failed: t('common.clip.failed'),
   }[clip.status];

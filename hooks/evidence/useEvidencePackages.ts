@@ -7,21 +7,17 @@ import {
 } from '@tanstack/react-query';
 
 import { evidenceKey, fetchEvidencePackages, revokeEvidencePackage } from '@/api/evidence';
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
 import type { EvidencePackage, EvidencePackagePage } from '@/api/types';
-
-function selectPackages(data: InfiniteData<EvidencePackagePage>): EvidencePackage[] {
-  return data.pages.flatMap((page) => page.items);
-}
 
 /** Refetches whenever `isFocused` becomes true, because no event reports a recipient's open or download. */
 export function useEvidencePackages(isFocused: boolean): UseInfiniteQueryResult<EvidencePackage[]> {
   return useInfiniteQuery({
     queryKey: evidenceKey,
     queryFn: ({ pageParam }) => fetchEvidencePackages(pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.next_cursor,
-    select: selectPackages,
+    ...CURSOR_PAGINATION,
+    select: flattenPages<EvidencePackage>,
     staleTime: 0,
     subscribed: isFocused,
   });

@@ -16,7 +16,6 @@ export const evidence = {
     clips: 'Clips to include',
     noClipsError: 'Include at least one clip.',
     tooManyClipsError: 'Include at most {{max}} clips.',
-    clipSpan: '{{seconds}} s from {{time}}',
     stillProcessing: 'Still processing',
     expiry: 'Link expires after',
     expiryDays: '{{count}} days',

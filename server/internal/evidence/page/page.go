@@ -45,7 +45,6 @@ var ContentSecurityPolicy = fmt.Sprintf(
 	buildHashSource(styles), buildHashSource(linkScript), buildHashSource(playerScript),
 )
 
-//nolint:gosec // The unescaped values are embedded assets.
 var templates = template.Must(template.New("").Funcs(formatFunctions).Funcs(template.FuncMap{
 	"getStyles":       func() template.CSS { return template.CSS(styles) },
 	"getLinkScript":   func() template.JS { return template.JS(linkScript) },
@@ -91,7 +90,7 @@ func buildHashSource(inlineContent string) string {
 	return "'sha256-" + base64.StdEncoding.EncodeToString(digest[:]) + "'"
 }
 
+// buildDataURL bypasses the template's URL filter, so contentType must be an image type chosen by the server.
 func buildDataURL(contentType string, data []byte) template.URL {
-	//nolint:gosec // contentType is one of the manifest package's image types.
 	return template.URL("data:" + contentType + ";base64," + base64.StdEncoding.EncodeToString(data))
 }
