@@ -1,5 +1,6 @@
 import { runSql } from './support/database';
 import { expect, test } from './support/fixtures';
+import { setOffline } from './support/phone';
 import { signIn, submitCredentials } from './support/signIn';
 
 test('a wrong password shows the error and stays on Sign-in', async ({ page, user }) => {
@@ -20,9 +21,9 @@ test('a disabled account is told to contact its organization', async ({ page, us
   await expect(page.getByText('Account disabled — contact your organization')).toBeVisible();
 });
 
-test('signing in offline shows "No connection"', async ({ page, context, user }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await context.setOffline(true);
+test('signing in offline shows "No connection"', async ({ page, user }) => {
+  await page.goto('/');
+  await setOffline(page, true);
 
   await submitCredentials(page, user);
 
