@@ -76,8 +76,8 @@ it('asks a user with more than 100 stores to choose some', async () => {
   renderScreen(101);
 
   fireEvent.press(await screen.findByText('Choose stores'));
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Store 0/ }));
-  fireEvent.press(screen.getByRole('button', { name: /Done/ }));
+  fireEvent.press(await screen.findByText('Store 0'));
+  fireEvent.press(screen.getByText('Done'));
 
   expect(await screen.findByText('Dana R.')).toBeOnTheScreen();
   expect(getCashierStatsRequests().at(-1)).toMatchObject({ stores: ['store-0'] });

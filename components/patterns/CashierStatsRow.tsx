@@ -37,18 +37,18 @@ export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowPr
 
   return (
     <Container aria-label={accessibilityLabel} onPress={() => onPress(stats)}>
-      <WrappingRow $gap={8}>
-        <Names>
-          <AppText variant="label">{cashier.name}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {cashier.store_name}
-          </AppText>
-        </Names>
-        <Row $gap={8}>
+      <Row $gap={8}>
+        <Identity $gap={8}>
+          <Names>
+            <AppText variant="label">{cashier.name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {cashier.store_name}
+            </AppText>
+          </Names>
           {isUnusuallyHigh && <Badge tone="primary" label={t('patterns.unusuallyHigh')} />}
-          {rateRatio !== null && <AppText variant="amount">{formatRateRatio(rateRatio)}</AppText>}
-        </Row>
-      </WrappingRow>
+        </Identity>
+        {rateRatio !== null && <AppText variant="amount">{formatRateRatio(rateRatio)}</AppText>}
+      </Row>
       {rateRatio !== null && <RateBar rateRatio={rateRatio} isHighlighted={isUnusuallyHigh} />}
       <Row $gap={8}>
         <Fill $gap={2}>
@@ -68,7 +68,11 @@ const Container = styled(Touchable)`
   padding: ${SPACING.card}px;
 `;
 
+const Identity = styled(WrappingRow)`
+  flex: 1;
+`;
+
 const Names = styled(Column)`
   flex-grow: 1;
-  flex-basis: 80px;
+  max-width: 100%;
 `;

@@ -18,23 +18,20 @@ export function RateBar({ rateRatio, isHighlighted }: RateBarProps): ReactElemen
   return (
     <Track>
       <Bar style={{ width: `${widthPercent}%` }} $color={isHighlighted ? 'primary' : 'borderControl'} />
-      <PositionedMark />
+      <BaselineMark />
     </Track>
   );
 }
 
-export const BaselineMark = styled.View`
-  width: 2px;
-  height: 14px;
-  border-radius: 1px;
-  background-color: ${({ theme }) => theme.colors.textPrimary};
-`;
-
-const PositionedMark = styled(BaselineMark)`
+const BaselineMark = styled.View`
   position: absolute;
   top: -3px;
   left: ${100 / FULL_SCALE_RATIO}%;
+  width: 2px;
+  height: 14px;
   margin-left: -1px;
+  border-radius: 1px;
+  background-color: ${({ theme }) => theme.colors.textPrimary};
 `;
 
 const Track = styled.View`

@@ -10,7 +10,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { formatAmounts } from '@/utils/patterns/describeStats';
 
-import { BaselineMark } from './RateBar';
+import { RateBar } from './RateBar';
 
 const NO_AMOUNT = '—';
 
@@ -39,8 +39,12 @@ export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactEle
         {t('patterns.method')}
       </AppText>
       <Row $gap={8}>
-        <BaselineMark />
-        <ShrinkingText variant="caption">{t('patterns.legend')}</ShrinkingText>
+        <LegendSample>
+          <RateBar rateRatio={2.5} isHighlighted={false} />
+        </LegendSample>
+        <ShrinkingText variant="caption" color="textSecondary">
+          {t('patterns.legend')}
+        </ShrinkingText>
       </Row>
     </Container>
   );
@@ -65,6 +69,10 @@ function FigureCard({ label, figure }: { label: string; figure: string | undefin
 
 const Container = styled(Column)`
   padding: 4px 0px ${SPACING.list}px;
+`;
+
+const LegendSample = styled.View`
+  width: 44px;
 `;
 
 const Cards = styled(WrappingRow)`

@@ -36,7 +36,7 @@ export const patterns = {
     noneForOthers: 'None for other cashiers',
     couldBeChance: 'Could be chance',
   },
-  legend: 'Other cashiers in the same store',
+  legend: 'The mark is the other cashiers’ rate',
   method:
     '“Unusually high” means a share of flagged transactions at least twice the other cashiers’, and unlikely to be chance. It shows where to look, not what happened.',
   context: {

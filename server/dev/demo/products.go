@@ -7,7 +7,7 @@ type product struct {
 
 // productsByShape lists the products that each package shape in the footage can represent.
 var productsByShape = map[string][]product{
-	"can":    {{"Energy drink 16 oz", 349}, {"Iced tea 23 oz", 149}, {"Cold brew 11 oz", 429}, {"Hard seltzer 24 oz", 399}},
+	"can":    {{"Energy drink 16 oz", 349}, {"Yerba mate 16 oz", 379}, {"Cold brew 11 oz", 429}, {"Hard seltzer 24 oz", 399}},
 	"bottle": {{"Cola 20 oz", 259}, {"Root beer 20 oz", 249}, {"Protein shake 14 oz", 479}, {"Cola 2 L", 369}},
 	"cup":    {{"Coffee 16 oz", 179}, {"Coffee 24 oz", 229}, {"Vanilla latte 20 oz", 329}, {"Hot chocolate 16 oz", 199}},
 	"bag": {

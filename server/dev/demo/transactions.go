@@ -15,8 +15,8 @@ var baseAlertRates = map[string]float64{"void": 0.011, "no_sale": 0.007, "price_
 
 // rateMultipliers makes two cashiers stand out in the cashier patterns.
 var rateMultipliers = map[string]map[string]float64{
-	"Dana R.": {"void": 5},
-	"Omar K.": {"refund": 5.5, "no_sale": 3.5},
+	"Dana R.": {"void": 6},
+	"Omar K.": {"refund": 6.5, "no_sale": 4},
 }
 
 type transaction struct {
