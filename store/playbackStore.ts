@@ -22,6 +22,8 @@ export interface PlaybackState {
   fileDurationSeconds?: number;
   markers: Marker[];
   playhead: Playhead;
+  /** The wall-clock time of the last seek or played frame, which a camera switch keeps. */
+  positionAt?: Date;
   /** Increments each time the video has to move to the playhead. */
   seekCount: number;
   selectedEventId?: string;
@@ -52,14 +54,17 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
       return { ...get().playhead, offsetSeconds, sampledAtMs: performance.now() };
     }
 
-    /** Keeps the wall-clock time of the playhead, or uses the start offset until playback has a position. */
+    function setPosition(playhead: Playhead, changes?: Partial<PlaybackState>): void {
+      const { clip } = get();
+      set({ playhead, positionAt: clip && getClipTime(clip, playhead.offsetSeconds), ...changes });
+    }
+
     function applySource(source: PlaybackSource, fileDurationSeconds: number | undefined): void {
-      const { clip: previousClip, playhead, seekCount } = get();
+      const { positionAt } = get();
       const clip = limitClipToFile(source.clip, fileDurationSeconds);
-      const offsetSeconds =
-        previousClip && seekCount > 0
-          ? computeMarkerOffset(getClipTime(previousClip, playhead.offsetSeconds), clip).offsetSeconds
-          : computeStartOffset(source.events, clip);
+      const offsetSeconds = positionAt
+        ? computeMarkerOffset(positionAt, clip).offsetSeconds
+        : computeStartOffset(source.events, clip);
       const markers = buildMarkers(source.events, clip);
       set({ source, clip, markers, fileDurationSeconds, playhead: movePlayhead(offsetSeconds) });
     }
@@ -82,7 +87,7 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
         if (source && fileDurationSeconds !== get().fileDurationSeconds) applySource(source, fileDurationSeconds);
       },
       recordPosition(offsetSeconds, rate) {
-        set({ playhead: advancePlayhead(get().playhead, { offsetSeconds, sampledAtMs: performance.now() }, rate) });
+        setPosition(advancePlayhead(get().playhead, { offsetSeconds, sampledAtMs: performance.now() }, rate));
       },
       finishPlayback(rate) {
         const { fileDurationSeconds, recordPosition } = get();
@@ -93,7 +98,7 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
       seekToOffset(offsetSeconds, selectedEventId) {
         const { clip, seekCount } = get();
         const playhead = movePlayhead(Math.min(Math.max(offsetSeconds, 0), clip?.duration_s ?? 0));
-        set({ playhead, selectedEventId, seekCount: seekCount + 1 });
+        setPosition(playhead, { selectedEventId, seekCount: seekCount + 1 });
       },
       seekToMarker: ({ offsetSeconds, event }) => get().seekToOffset(offsetSeconds, event.id),
       togglePlayback() {

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/api/types';
 import { ReceiptRowView } from '@/components/receipt/ReceiptRowView';
+import { Button } from '@/components/ui/Button';
+import type { RootNavigation } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useAutoScroll } from '@/hooks/player/useAutoScroll';
 import { usePlayback } from '@/hooks/player/usePlayback';
@@ -42,9 +46,23 @@ export function PlayerReceipt({ transaction }: { transaction: Transaction }): Re
           onPress={markersByRowId.has(item.id) ? handleRowPress : undefined}
         />
       )}
-      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 6, paddingBottom: SPACING.card }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 6 }}
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<DetailLink transactionId={transaction.id} />}
       {...autoScrollProps}
+    />
+  );
+}
+
+function DetailLink({ transactionId }: { transactionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <Button
+      variant="link"
+      trailingIcon="chevron-right"
+      label={t('player.details')}
+      onPress={() => navigation.navigate('TransactionDetail', { transactionId }, { pop: true, merge: true })}
     />
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Fill, Row } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { MAX_FONT_SCALE } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
 import type { PlayerQueue } from '@/hooks/player/usePlayerQueue';
 import { useReturnToFeed } from '@/hooks/transaction/useReturnToFeed';
@@ -22,24 +22,25 @@ interface QueueFooterProps {
 
 export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = usePlayerLayout();
+  const { isCompact, isLandscape } = usePlayerLayout();
   const returnToFeed = useReturnToFeed();
+  const Footer = isLandscape ? SidePanelFooter : ScreenFooter;
   const { nextAlert, isLoading, remainingCount, isCountCapped, noVideoCount } = queue;
   const isAtEnd = !nextAlert && !isLoading;
   const nextLabel =
-    remainingCount > 0
+    remainingCount > 0 && !isLandscape
       ? t('player.nextAlertWithCount', { remaining: formatCount(remainingCount, isCountCapped) })
       : t('player.nextAlert');
 
   return (
-    <ScreenFooter>
+    <Footer>
       {isAtEnd && (
         <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
           {t('player.endOfQueue')}
           {noVideoCount > 0 && ` · ${t('player.noVideoCount', { count: noVideoCount })}`}
         </AppText>
       )}
-      <Actions $gap={8}>
+      <Row $gap={8}>
         {alerts.length > 0 && <ReviewStatus alerts={alerts} />}
         <ButtonSlot>
           {isAtEnd ? (
@@ -48,19 +49,20 @@ export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
             <Button
               isCompact={isCompact}
               label={nextLabel}
-              trailingIcon={isCompact ? undefined : 'arrow-right'}
+              trailingIcon={isCompact && !isLandscape ? undefined : 'arrow-right'}
               isBusy={!nextAlert}
               onPress={queue.openNextAlert}
             />
           )}
         </ButtonSlot>
-      </Actions>
-    </ScreenFooter>
+      </Row>
+    </Footer>
   );
 }
 
-const Actions = styled(Row)`
-  justify-content: space-between;
+const SidePanelFooter = styled.View`
+  gap: 4px;
+  padding: 8px ${SPACING.screen}px 0px;
 `;
 
 const ButtonSlot = styled(Fill)`

@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 
 import type { Alert } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row, ShrinkingText } from '@/components/ui/Layout';
+import { Row, ShrinkingText } from '@/components/ui/Layout';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { selectReviewProgress } from '@/store/playbackStore';
@@ -35,17 +35,15 @@ function ProgressRing(): ReactElement {
   const { colors } = useTheme();
   const progress = usePlayback(selectReviewProgress);
   return (
-    <Column>
-      <Svg width={20} height={20}>
-        <Circle {...RING} stroke={colors.border} />
-        <Circle
-          {...RING}
-          stroke={colors.primary}
-          strokeDasharray={[progress * RING_CIRCUMFERENCE, RING_CIRCUMFERENCE]}
-          transform="rotate(-90 10 10)"
-        />
-      </Svg>
-    </Column>
+    <Svg width={20} height={20}>
+      <Circle {...RING} stroke={colors.border} />
+      <Circle
+        {...RING}
+        stroke={colors.primary}
+        strokeDasharray={[progress * RING_CIRCUMFERENCE, RING_CIRCUMFERENCE]}
+        transform="rotate(-90 10 10)"
+      />
+    </Svg>
   );
 }
 

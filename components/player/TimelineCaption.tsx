@@ -21,7 +21,7 @@ export function TimelineCaption({ durationSeconds }: { durationSeconds: number }
   const eventKind = usePlayback((playback) => selectActiveMarker(playback)?.event.kind);
   const seekToOffset = usePlayback((playback) => playback.seekToOffset);
   const alertType = eventKind && getAlertType(eventKind);
-  const offset = formatOffset(offsetSeconds);
+  const offset = formatOffset(Math.min(offsetSeconds, durationSeconds));
   const duration = formatOffset(durationSeconds);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

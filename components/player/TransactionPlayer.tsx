@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import type { Transaction } from '@/api/types';
+import { EvidenceSheet } from '@/components/evidence/EvidenceSheet';
+import { SPACING } from '@/constants/theme';
 import { useAutomaticReview } from '@/hooks/player/useAutomaticReview';
 import { PlaybackContext } from '@/hooks/player/usePlayback';
 import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
@@ -18,7 +20,7 @@ import { QueueFooter } from './QueueFooter';
 import { Timeline } from './Timeline';
 import { VideoPane } from './VideoPane';
 
-const SIDE_PANEL_WIDTH = 290;
+const SIDE_PANEL_WIDTH = 280;
 
 interface TransactionPlayerProps {
   transaction: Transaction;
@@ -44,22 +46,40 @@ export function TransactionPlayer({
   const insets = useSafeAreaInsets();
   const store = useTransactionPlayback(transaction, initialClipId);
   useAutomaticReview(transaction, store);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const header = <PlayerHeader transaction={transaction} onCreateEvidence={() => setIsSheetVisible(true)} />;
 
   return (
     <PlaybackContext value={store}>
-      <Layer collapsable={false} aria-hidden={isPreloading} $isHidden={isPreloading} $isLandscape={isLandscape}>
-        <VideoColumn $isLandscape={isLandscape} $bottomInset={insets.bottom}>
-          {!isPreloading && !isLandscape && <PlayerHeader transaction={transaction} />}
-          <VideoPane clips={clips} settings={settings} isPreloading={isPreloading} isScreenVisible={isScreenVisible} />
+      <Layer
+        collapsable={false}
+        aria-hidden={isPreloading}
+        style={isLandscape && { paddingBottom: Math.max(insets.bottom, SPACING.list) }}
+        $isHidden={isPreloading}
+        $isLandscape={isLandscape}
+      >
+        <VideoColumn $isLandscape={isLandscape}>
+          {!isPreloading && !isLandscape && header}
+          <VideoPane
+            transaction={transaction}
+            settings={settings}
+            isPreloading={isPreloading}
+            isScreenVisible={isScreenVisible && !isSheetVisible}
+          />
           {!isPreloading && clips.length > 0 && <Timeline />}
         </VideoColumn>
         {!isPreloading && (
           <ReceiptColumn $isLandscape={isLandscape}>
-            {isLandscape && <PlayerHeader transaction={transaction} />}
+            {isLandscape && header}
             {clips.length > 0 && <PlaybackControls settings={settings} />}
             {clips.length > 1 && !isCompact && <CameraChips clips={clips} />}
-            <PlayerReceipt transaction={transaction} />
+            <PlayerReceipt key={String(isLandscape)} transaction={transaction} />
             <QueueFooter alerts={alerts} queue={queue} />
+            <EvidenceSheet
+              transaction={transaction}
+              isVisible={isSheetVisible}
+              onClose={() => setIsSheetVisible(false)}
+            />
           </ReceiptColumn>
         )}
       </Layer>
@@ -77,8 +97,8 @@ const Layer = styled.View<{ $isHidden: boolean; $isLandscape: boolean }>`
   pointer-events: ${({ $isHidden }) => ($isHidden ? 'none' : 'auto')};
 `;
 
-const VideoColumn = styled.View<{ $isLandscape: boolean; $bottomInset: number }>`
-  ${({ $isLandscape, $bottomInset }) => $isLandscape && `flex: 1; padding-bottom: ${Math.max($bottomInset, 6)}px;`}
+const VideoColumn = styled.View<{ $isLandscape: boolean }>`
+  ${({ $isLandscape }) => $isLandscape && 'flex: 1;'}
 `;
 
 const ReceiptColumn = styled.View<{ $isLandscape: boolean }>`

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import type { Clip } from '@/api/types';
+import type { Transaction } from '@/api/types';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
 import type { PlayerSettings } from '@/hooks/player/usePlayerSettings';
@@ -12,19 +12,19 @@ import { VideoOverlay } from './VideoOverlay';
 import { VideoStatus } from './VideoStatus';
 
 interface VideoPaneProps {
-  clips: Clip[];
+  transaction: Transaction;
   settings: PlayerSettings;
   isPreloading: boolean;
   isScreenVisible: boolean;
 }
 
-export function VideoPane({ clips, settings, isPreloading, isScreenVisible }: VideoPaneProps): ReactElement {
+export function VideoPane({ transaction, settings, isPreloading, isScreenVisible }: VideoPaneProps): ReactElement {
   const { isLandscape } = usePlayerLayout();
   const isOnline = useIsOnline();
   const clip = usePlayback((playback) => playback.clip);
 
   function renderContent(): ReactElement | null {
-    if (clips.length === 0) return <VideoStatus status="missing" />;
+    if (transaction.clips.length === 0) return <VideoStatus status="missing" />;
     if (!clip) return null;
     if (clip.status === 'failed') return <VideoStatus status="failed" />;
     if (clip.status === 'processing') return <VideoStatus status={isOnline ? 'processing' : 'unreachable'} />;
@@ -42,7 +42,7 @@ export function VideoPane({ clips, settings, isPreloading, isScreenVisible }: Vi
   return (
     <Frame testID={isPreloading ? 'preloaded-video' : 'current-video'} $isLandscape={isLandscape}>
       {renderContent()}
-      {!isPreloading && <VideoOverlay clips={clips} />}
+      {!isPreloading && <VideoOverlay transaction={transaction} />}
     </Frame>
   );
 }

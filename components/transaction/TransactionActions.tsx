@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Transaction } from '@/api/types';
 import { EvidenceSheet } from '@/components/evidence/EvidenceSheet';
@@ -10,6 +11,9 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useEvidenceDisabledReason } from '@/hooks/useEvidenceDisabledReason';
 
+/** In a narrower window, the two buttons share a row only when they are compact and have no icons. */
+const MIN_REGULAR_WIDTH = 384;
+
 interface TransactionActionsProps {
   transaction: Transaction;
   onWatchClip: () => void;
@@ -18,6 +22,7 @@ interface TransactionActionsProps {
 export function TransactionActions({ transaction, onWatchClip }: TransactionActionsProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const disabledReason = useEvidenceDisabledReason(transaction.clips);
 
   return (
@@ -32,14 +37,16 @@ export function TransactionActions({ transaction, onWatchClip }: TransactionActi
           <Button
             grows
             variant="secondary"
-            icon="link"
+            isCompact={isCompact}
+            icon={isCompact ? undefined : 'link'}
             label={t('transaction.createEvidence')}
             isDisabled={disabledReason !== null}
             onPress={() => setIsSheetVisible(true)}
           />
           <Button
             grows
-            icon="play"
+            isCompact={isCompact}
+            icon={isCompact ? undefined : 'play'}
             label={t('transaction.watchClip')}
             isDisabled={transaction.clips.length === 0}
             onPress={onWatchClip}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import type { Alert, Transaction } from '@/api/types';
+import { CashierContextLine } from '@/components/patterns/CashierContextLine';
 import { AppText } from '@/components/ui/AppText';
 import { Column, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -31,7 +32,15 @@ export function TransactionSummary({ transaction, focusedAlert }: TransactionSum
             {formatAmount(transaction.total_cents, transaction.currency)}
           </ShrinkingText>
         </Heading>
-        <CashierRow transaction={transaction} />
+        {transaction.cashier_id === null ? (
+          <CashierRow transaction={transaction} />
+        ) : (
+          <CashierContextLine
+            transaction={transaction}
+            cashierId={transaction.cashier_id}
+            alertType={(focusedAlert ?? transaction.alerts[0])?.type}
+          />
+        )}
       </Panel>
       {transaction.alerts.length > 0 && <AlertList transaction={transaction} focusedAlert={focusedAlert} />}
     </Column>

@@ -41,13 +41,12 @@ export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout
   const handleTimeout = useEffectEvent(onTimeout);
 
   function handleReady(): void {
-    const { source, setFileDuration, selectClip, seekToOffset, selectedEventId } = store.getState();
+    const { source, setFileDuration, selectClip } = store.getState();
     if (!source) return;
     // A fragmented file may not declare its duration.
     setFileDuration(Number.isFinite(player.duration) && player.duration > 0 ? player.duration : source.clip.duration_s);
-    if (isLoaded) return;
+    // Another camera that becomes ready must not replace the one being watched.
     selectClip(source.clip.id);
-    seekToOffset(store.getState().playhead.offsetSeconds, selectedEventId);
     setIsLoaded(true);
   }
 
