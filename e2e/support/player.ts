@@ -1,5 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { TestUser } from './accounts';
+import { runSql } from './database';
+import { openAlert } from './feed';
+import { signIn } from './signIn';
+
 export function getVideo(page: Page) {
   return page.getByTestId('current-video').last().locator('video');
 }
@@ -26,4 +31,20 @@ export async function watchClip(page: Page) {
 
 export async function pauseClip(page: Page) {
   await page.getByRole('button', { name: 'Pause' }).click();
+}
+
+/** Signs in, and ends in the paused player of the feed's first alert. */
+export async function openPausedPlayer(page: Page, user: TestUser) {
+  await signIn(page, user);
+  await openAlert(page);
+  await watchClip(page);
+  await pauseClip(page);
+}
+
+export function getHighlightedRow(page: Page) {
+  return page.getByTestId('player-receipt').locator('[aria-selected="true"]');
+}
+
+export async function countReviews(userId: string) {
+  return Number(await runSql(`SELECT count(*) FROM reviews WHERE user_id = '${userId}'`));
 }

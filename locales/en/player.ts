@@ -39,7 +39,7 @@ export const player = {
   notReviewed: 'To review',
   nextAlert: 'Next alert',
   nextAlertWithCount: 'Next alert · {{remaining}} left',
-  endOfQueue: 'No more clips to watch',
+  endOfQueue: 'End of the list',
   noVideoCount_one: '{{count}} alert has no video',
   noVideoCount_other: '{{count}} alerts have no video',
 } as const;
