@@ -3,6 +3,9 @@ import { create } from 'zustand';
 import type { StreamEventPage } from '@/api/types';
 import { matchesFilters, type FilterParams } from '@/utils/feed/filters';
 
+// Bounds the memory of a feed that is left open. The pill reads "999+" well before this.
+const MAX_NEW_ALERT_COUNT = 5000;
+
 /** What the stream has reported since the feed's first page was read. */
 interface LiveFeedState {
   lastEventId: number;
@@ -28,7 +31,8 @@ export function recordEvents(page: StreamEventPage, params: FilterParams, listed
     const newAlertIds = new Set(state.newAlertIds);
     for (const { type, store_id, alert } of page.items) {
       if (!alert || listedAlertIds.includes(alert.id)) continue;
-      if (type === 'alert_created' && matchesFilters({ ...alert, store_id }, params)) newAlertIds.add(alert.id);
+      const isNewMatch = type === 'alert_created' && matchesFilters({ ...alert, store_id }, params);
+      if (isNewMatch && newAlertIds.size < MAX_NEW_ALERT_COUNT) newAlertIds.add(alert.id);
       if (type === 'alert_reviewed' && params.status === 'new') newAlertIds.delete(alert.id);
     }
     return {

@@ -23,7 +23,7 @@ import { RowLine } from './RowLine';
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { thumbnailSize, isLargeText } = useRowLayout();
+  const { thumbnailSize, isLargeText, isCompact } = useRowLayout();
   const amount = formatAmount(alert.amount_cents, alert.currency);
   const cashierName = alert.cashier_name ?? t('common.noCashier');
   const clipStatus = alert.clip_status ?? 'missing';
@@ -72,7 +72,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
             variant="caption"
             color="textSecondary"
             text={`${alert.register_label} · ${cashierName}`}
-            isStacked={isLargeText}
+            isStacked={isCompact}
           >
             <RelativeTime instant={alert.raised_at} />
           </RowLine>

@@ -105,13 +105,14 @@ export function CashierField({ cashier, storeIds, onChange }: CashierFieldProps)
             </OptionContent>
           )}
           renderRightIcon={() => (
-            <Trailing>
-              <Fill>
-                <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                  {cashier && formatCaption(cashier)}
+            <Trailing $hasCaption={cashier !== null}>
+              {cashier ? (
+                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                  {formatCaption(cashier)}
                 </AppText>
-              </Fill>
-              {!cashier && <Icon name="chevron-down" />}
+              ) : (
+                <Icon name="chevron-down" />
+              )}
             </Trailing>
           )}
           flatListProps={{
@@ -139,9 +140,11 @@ const OptionContent = styled(Row)`
 `;
 
 // Its height sets the height of the dropdown's touch target.
-const Trailing = styled(Row)`
+const Trailing = styled.View<{ $hasCaption: boolean }>`
   flex: 1;
-  min-width: 34px;
+  align-items: ${({ $hasCaption }) => ($hasCaption ? 'stretch' : 'flex-end')};
+  justify-content: center;
+  min-width: ${({ $hasCaption }) => ($hasCaption ? '45%' : '34px')};
   min-height: 48px;
   padding: 0px 8px;
 `;

@@ -9,11 +9,13 @@ interface RowLayout {
   thumbnailSize: { width: number; height: number };
   /** True when a row's texts must wrap instead of sharing a line. */
   isLargeText: boolean;
+  /** True on a narrow phone, and at large text sizes. */
+  isCompact: boolean;
 }
 
 export function useRowLayout(): RowLayout {
   const { width, fontScale } = useWindowDimensions();
   const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
   const isCompact = isLargeText || width < MIN_REGULAR_WIDTH_POINTS;
-  return { thumbnailSize: isCompact ? COMPACT_THUMBNAIL_SIZE : REGULAR_THUMBNAIL_SIZE, isLargeText };
+  return { thumbnailSize: isCompact ? COMPACT_THUMBNAIL_SIZE : REGULAR_THUMBNAIL_SIZE, isLargeText, isCompact };
 }

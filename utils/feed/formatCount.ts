@@ -1,4 +1,4 @@
-export const MAX_DISPLAYED_COUNT = 999;
+const MAX_DISPLAYED_COUNT = 999;
 
 /** Appends "+" when `count` is above the display limit, or when `isCapped` makes it a lower bound. */
 export function formatCount(count: number, isCapped = false): string {
