@@ -25,7 +25,7 @@ export interface LockState {
 
 export type LockEvent =
   | { type: 'sessionRestored' }
-  | { type: 'sessionEnded' }
+  | { type: 'sessionChanged' }
   | { type: 'settingChanged'; isEnabled: boolean | null }
   | { type: 'appStatusChanged'; appStatus: LockState['appStatus']; now: ClockReading }
   | { type: 'promptOpened' }
@@ -75,7 +75,7 @@ export function reduceLockState(state: LockState, event: LockEvent): LockState {
   switch (event.type) {
     case 'sessionRestored':
       return applyLock(state);
-    case 'sessionEnded':
+    case 'sessionChanged':
       return { ...state, ...UNLOCKED };
     case 'settingChanged':
       return { ...state, isEnabled: event.isEnabled };

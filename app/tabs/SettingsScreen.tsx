@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
           <SectionLabel label={t('settings.security.title')} />
           <LockSetting />
           <SectionLabel label={t('settings.notifications.title')} />
-          <Column $gap={14}>
+          <Column $gap={SPACING.list}>
             <NotificationSettings />
             <SignOutButton variant="destructive" />
             <AppText variant="caption" color="textSecondary" align="center">

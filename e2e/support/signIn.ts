@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { runSql } from './database';
 import { answerPrompt } from './phone';
 
 interface Credentials {
@@ -30,4 +31,8 @@ export async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog', { name: 'Sign out?' }).getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+}
+
+export async function expireSessions(userId: string) {
+  await runSql(`UPDATE sessions SET expires_at = now() - interval '1 minute' WHERE user_id = '${userId}'`);
 }

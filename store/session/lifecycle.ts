@@ -28,7 +28,7 @@ async function activateSession(session: ActiveSession): Promise<void> {
 function deactivateSession(endReason: SessionEndReason | null): void {
   taskCleanups.splice(0).forEach((stopTask) => stopTask());
   useSessionStore.setState({ session: null, endReason });
-  dispatchLockEvent({ type: 'sessionEnded' });
+  dispatchLockEvent({ type: 'sessionChanged' });
   queryClient.clear();
 }
 
@@ -53,6 +53,7 @@ export function startSession(services: DeviceServices, { token, user }: Session)
     const session = { token, userId: user.id };
     await claimUserData(services, user);
     await services.secretStorage.setItem(SESSION_KEY, JSON.stringify(session));
+    dispatchLockEvent({ type: 'sessionChanged' });
     await activateSession(session);
   });
 }
