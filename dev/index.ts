@@ -3,8 +3,12 @@ import { Platform } from 'react-native';
 
 import { createDevApp } from './createDevApp';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback';
+import { keepHiddenScreenLayout } from './keepHiddenScreenLayout';
 import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
 
-if (Platform.OS === 'web') ignoreInterruptedPlayback();
+if (Platform.OS === 'web') {
+  ignoreInterruptedPlayback();
+  keepHiddenScreenLayout();
+}
 
 registerRootComponent(isDesktopWindow() ? PhoneFrame : createDevApp());
