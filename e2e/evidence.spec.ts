@@ -54,7 +54,7 @@ test('a link shows the receipt and clip until it is revoked in the app', async (
   await page.getByRole('button', { name: 'Back' }).click();
   await openEvidenceTab(page);
   await expect(page.getByTestId('evidence-card')).toContainText('Opened once');
-  await page.getByRole('button', { name: 'Revoke' }).click();
+  await page.getByRole('button', { name: 'Revoke', exact: true }).click();
   await page.getByRole('button', { name: 'Revoke link' }).click();
   await expect(page.getByText('Revoked', { exact: true })).toBeVisible();
   await recipientPage.reload();

@@ -47,6 +47,7 @@ test('another camera opens at the same instant', async ({ page, link }) => {
 
   await page.getByRole('button', { name: 'Entrance' }).click();
 
+  await expect(getVideo(page)).toHaveJSProperty('readyState', 4);
   await expect(getVideo(page)).toHaveJSProperty('currentTime', VOID_OFFSET_SECONDS + ENTRANCE_LEAD_SECONDS);
 });
 

@@ -8,7 +8,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { PaddedCard } from '@/components/ui/Card';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
-import { Icon } from '@/components/ui/Icon';
 import { Fill, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,7 +16,7 @@ import { useEvidenceSharing } from '@/hooks/evidence/useEvidenceSharing';
 import { formatLinkEnd, formatLinkUsage, getPackageStatus } from '@/utils/evidencePackage';
 import { formatStoreDate } from '@/utils/storeTime';
 
-export const THUMBNAIL_SIZE = { width: 68, height: 54 };
+export const THUMBNAIL_SIZE = { width: 66, height: 66 };
 
 interface EvidenceCardProps {
   evidencePackage: EvidencePackage;
@@ -30,6 +29,7 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
   const { shareLink, shareZip, isPreparingZip } = useEvidenceSharing(evidencePackage);
   const { title, store_name: storeName, transaction_deleted: isTransactionDeleted } = evidencePackage;
   const status = getPackageStatus(evidencePackage);
+  const statusLabel = t(`evidence.status.${status}`);
   const isActive = status === 'active';
   const createdDate = formatStoreDate(evidencePackage.created_at, evidencePackage.created_at_zone);
   const dates = `${t('evidence.dates.created', { date: createdDate })} · ${formatLinkEnd(evidencePackage)}`;
@@ -37,7 +37,7 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
   return (
     <EvidenceCardFrame testID="evidence-card">
       <Summary
-        aria-label={`${title}, ${storeName}, ${dates}`}
+        aria-label={`${title}, ${statusLabel}, ${storeName}, ${dates}`}
         accessibilityHint={t('evidence.list.openTransactionHint')}
         disabled={isTransactionDeleted}
         onPress={() => onOpen(evidencePackage)}
@@ -48,21 +48,20 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
           thumbnailUrl={evidencePackage.thumbnail_url}
           $isActive={isActive}
         />
-        <Fill $gap={2}>
+        <Fill $gap={4}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {storeName}
-          </AppText>
+          <WrappingRow $gap={6}>
+            <Badge label={statusLabel} tone={isActive ? 'success' : 'neutral'} />
+            <ShrinkingText variant="caption" color="textSecondary">
+              {storeName}
+            </ShrinkingText>
+          </WrappingRow>
           <AppText variant="caption" color="textSecondary">
             {dates}
           </AppText>
         </Fill>
-        {!isTransactionDeleted && <Icon name="chevron-right" color="textSecondary" />}
       </Summary>
       <Row $gap={8}>
-        <Row>
-          <Badge label={t(`evidence.status.${status}`)} tone={isActive ? 'success' : 'neutral'} />
-        </Row>
         <ShrinkingText variant="caption" color="textSecondary">
           {formatLinkUsage(evidencePackage)}
         </ShrinkingText>

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { Column, Fill, Row, WrappingRow } from '@/components/ui/Layout';
 import { lightColors } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
 import { useEvidenceSharing } from '@/hooks/evidence/useEvidenceSharing';
@@ -37,7 +37,11 @@ export function EvidenceLink({ evidencePackage }: EvidenceLinkProps): ReactEleme
       </Column>
       <UrlRow $gap={10}>
         <Icon name="link" size={16} />
-        <ShrinkingText selectable>{evidencePackage.url}</ShrinkingText>
+        <Fill>
+          <AppText selectable variant="caption">
+            {evidencePackage.url}
+          </AppText>
+        </Fill>
       </UrlRow>
       <AppText variant="caption" color="textSecondary" align="center">
         {t('evidence.link.warning')}

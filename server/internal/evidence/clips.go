@@ -17,7 +17,11 @@ import (
 	"tillsight/internal/postgres"
 )
 
-const cleanupTimeout = 10 * time.Second
+const (
+	cleanupTimeout = 10 * time.Second
+	// maxThumbnailBytes bounds memory use, because the report embeds each thumbnail.
+	maxThumbnailBytes = 2_000_000
+)
 
 // The causes of a ClipError that the request itself is responsible for.
 var (
@@ -79,8 +83,8 @@ func (s *Service) copyClip(ctx context.Context, clip postgres.Clip, index int, s
 	}
 	thumbnail := manifest.NewThumbnailFile(index, clip.CameraLabel, *clip.ThumbKey)
 	err := s.copyFile(ctx, *clip.ThumbKey, storagePrefix, &thumbnail)
-	if errors.Is(err, media.ErrObjectNotFound) {
-		// The footage is complete without its thumbnail, and no retry would find one.
+	if errors.Is(err, media.ErrObjectNotFound) || thumbnail.SizeBytes > maxThumbnailBytes {
+		// The footage is complete without its thumbnail, and no retry would find a usable one.
 		return archived, nil
 	}
 	archived.Thumbnail = &thumbnail

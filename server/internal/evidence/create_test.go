@@ -130,6 +130,14 @@ func TestCreateSucceedsWithMissingThumbnail(t *testing.T) {
 	require.Equal(t, videoContent, readZIP(t, s.getOwnZIP(t, s.creator))[videoFileName])
 }
 
+func TestCreateOmitsThumbnailOver2MB(t *testing.T) {
+	t.Parallel()
+	s := startScenario(t)
+	s.PutObject(t, *s.clip.ThumbKey, make([]byte, 2_000_001))
+
+	require.Nil(t, s.createPackage(t).ThumbnailURL)
+}
+
 func TestCreateCopiesKeyWithReservedCharacters(t *testing.T) {
 	t.Parallel()
 	s := startScenario(t)

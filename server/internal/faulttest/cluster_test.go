@@ -39,7 +39,7 @@ type replica struct {
 	metricsClient *testutil.Client
 }
 
-func startCluster(t *testing.T, extraEnvironment ...string) *cluster {
+func startCluster(t testing.TB, extraEnvironment ...string) *cluster {
 	t.Helper()
 	c := &cluster{databaseURL: postgrestest.CreateDatabase(t), redisPort: findFreePort(t), minIODirectory: t.TempDir()}
 	c.Fixtures = testutil.NewFixtures(t, postgrestest.OpenURL(t, c.databaseURL))
@@ -70,7 +70,7 @@ func startCluster(t *testing.T, extraEnvironment ...string) *cluster {
 }
 
 // startReplica fails the test if the process reports a data race, or does not exit cleanly on SIGTERM.
-func startReplica(t *testing.T, environment []string, user testutil.User) *replica {
+func startReplica(t testing.TB, environment []string, user testutil.User) *replica {
 	t.Helper()
 	server := startProcess(t, environment, serverBinaryPath, "serve")
 	t.Cleanup(func() {
@@ -90,7 +90,7 @@ func startReplica(t *testing.T, environment []string, user testutil.User) *repli
 	}
 }
 
-func (r *replica) getGauge(t *testing.T, name string) int {
+func (r *replica) getGauge(t testing.TB, name string) int {
 	t.Helper()
 	match := regexp.MustCompile(`(?m)^` + name + ` (\d+)$`).FindStringSubmatch(r.metricsClient.Get(t, "/metrics").Body)
 	require.NotNil(t, match, "metric %s is missing", name)
@@ -99,7 +99,7 @@ func (r *replica) getGauge(t *testing.T, name string) int {
 	return value
 }
 
-func (c *cluster) createAlertWithClip(t *testing.T) (testutil.Alert, postgres.Clip) {
+func (c *cluster) createAlertWithClip(t testing.TB) (testutil.Alert, postgres.Clip) {
 	t.Helper()
 	alert := c.CreateAlert(t, c.store)
 	clip := c.CreateClip(t, alert.TransactionID)

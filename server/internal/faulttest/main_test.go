@@ -7,14 +7,16 @@
 package faulttest
 
 import (
+	"flag"
 	"log"
 	"os"
 	"os/exec"
 	"path/filepath"
+	"strconv"
 	"testing"
 )
 
-// serverBinaryPath is the production binary, built with the race detector.
+// serverBinaryPath is the production binary, built with the race detector unless benchmarks are running.
 var serverBinaryPath string
 
 func TestMain(m *testing.M) {
@@ -24,7 +26,9 @@ func TestMain(m *testing.M) {
 	}
 	defer os.RemoveAll(buildDirectory)
 	serverBinaryPath = filepath.Join(buildDirectory, "tillsight")
-	if output, err := exec.Command("go", "build", "-race", "-o", serverBinaryPath, "tillsight/cmd/tillsight").CombinedOutput(); err != nil {
+	flag.Parse()
+	raceFlag := "-race=" + strconv.FormatBool(flag.Lookup("test.bench").Value.String() == "")
+	if output, err := exec.Command("go", "build", raceFlag, "-o", serverBinaryPath, "tillsight/cmd/tillsight").CombinedOutput(); err != nil {
 		log.Panicf("build cmd/tillsight: %v\n%s", err, output)
 	}
 	m.Run()

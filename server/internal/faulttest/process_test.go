@@ -26,7 +26,7 @@ type process struct {
 }
 
 // startProcess passes on none of the test's own environment, except the variables that locate PostgreSQL.
-func startProcess(t *testing.T, environment []string, name string, arguments ...string) *process {
+func startProcess(t testing.TB, environment []string, name string, arguments ...string) *process {
 	t.Helper()
 	p := &process{command: exec.Command(name, arguments...), output: testutil.NewLogBuffer(t)}
 	p.command.Stdout, p.command.Stderr = p.output, p.output
@@ -45,7 +45,7 @@ func (p *process) hasExited() bool {
 	return p.command.ProcessState != nil
 }
 
-func (p *process) kill(t *testing.T) {
+func (p *process) kill(t testing.TB) {
 	t.Helper()
 	if !p.hasExited() {
 		require.NoError(t, p.command.Process.Kill())
@@ -54,7 +54,7 @@ func (p *process) kill(t *testing.T) {
 }
 
 // waitForOutput returns the submatches of pattern.
-func (p *process) waitForOutput(t *testing.T, pattern string) []string {
+func (p *process) waitForOutput(t testing.TB, pattern string) []string {
 	t.Helper()
 	expression := regexp.MustCompile(pattern)
 	testutil.WaitUntil(t, p.command.Path+" prints "+pattern, func() bool { return expression.MatchString(p.output.String()) })
@@ -62,14 +62,14 @@ func (p *process) waitForOutput(t *testing.T, pattern string) []string {
 }
 
 // startRedis starts an empty server, because persistence is off.
-func startRedis(t *testing.T, port string) *process {
+func startRedis(t testing.TB, port string) *process {
 	t.Helper()
 	redis := startProcess(t, nil, "redis-server", "--bind", "127.0.0.1", "--port", port, "--save", "", "--dir", t.TempDir())
 	redis.waitForOutput(t, "Ready to accept connections")
 	return redis
 }
 
-func startMinIO(t *testing.T, settings config.S3, homeDirectory string) *process {
+func startMinIO(t testing.TB, settings config.S3, homeDirectory string) *process {
 	t.Helper()
 	minIO := startProcess(t, []string{
 		"HOME=" + homeDirectory,
@@ -89,7 +89,7 @@ func startMinIO(t *testing.T, settings config.S3, homeDirectory string) *process
 	return minIO
 }
 
-func findFreePort(t *testing.T) string {
+func findFreePort(t testing.TB) string {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)

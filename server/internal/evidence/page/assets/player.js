@@ -95,6 +95,7 @@ function renderMarkers() {
 
 function showClip(selectedClip, instantMs) {
   activeClip = selectedClip;
+  activeClip.video.preload = 'metadata';
   for (const clip of clips) {
     clip.element.hidden = clip !== activeClip;
     clip.cameraButton.setAttribute('aria-pressed', String(clip === activeClip));
