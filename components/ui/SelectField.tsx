@@ -21,7 +21,7 @@ export function SelectField({ accessibilityLabel, value, onPress, icon }: Select
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()}>
       <Frame>
         {icon && <Icon name={icon} color="textSecondary" />}
-        <Value variant="input" numberOfLines={1}>
+        <Value variant="input" numberOfLines={2}>
           {value}
         </Value>
         <Icon name="chevron-down" />
@@ -31,7 +31,7 @@ export function SelectField({ accessibilityLabel, value, onPress, icon }: Select
 }
 
 const Frame = styled(FieldFrame)`
-  padding: 0px 12px 0px 14px;
+  padding: 6px 12px 6px 14px;
 `;
 
 const Value = styled(ShrinkingText)`

@@ -48,7 +48,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             onPress={() => handlePress(route)}
           >
             <HugeiconsIcon icon={TAB_ICONS[name]} size={24} strokeWidth={isSelected ? 2 : 1.7} color={colors[color]} />
-            <AppText variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+            <AppText
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+            >
               {t(`common.tabs.${name}`)}
             </AppText>
           </Tab>
