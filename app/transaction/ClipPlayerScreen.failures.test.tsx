@@ -22,6 +22,7 @@ const mockStorage = new MockAdapter(axios);
 
 afterEach(() => {
   mockStorage.reset();
+  jest.restoreAllMocks();
   jest.useRealTimers();
 });
 
@@ -110,11 +111,10 @@ it('queues the review when buffered video plays on after the connection drops', 
 });
 
 it('renews the URL at the same position after 61 idle minutes', async () => {
-  jest.useFakeTimers();
   (await playTransaction()).advanceTime(2);
   pressButton('Pause');
 
-  jest.setSystemTime(Date.now() + 61 * 60_000);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61 * 60_000);
   act(() => focusManager.onFocus());
 
   expect(await loadVideo('signature=2')).toMatchObject({ currentTime: 17, playing: false });

@@ -1,9 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
+import { transactionKeys } from '@/api/transactions';
 import { useLockStore } from '@/store/lockStore';
 import { buildAlert, buildClip, buildReview } from '@/testing/builders';
 import { buildVoidedSale } from '@/testing/playerBuilders';
-import { getPendingAlertIds, loadVideo, playTransaction, pressButton } from '@/testing/renderTransactionScreens';
+import {
+  getPendingAlertIds,
+  loadVideo,
+  playTransaction,
+  pressButton,
+  serveTransactions,
+} from '@/testing/renderTransactionScreens';
 
 it('reviews every alert of the transaction after 5 s of playback', async () => {
   const alerts = [buildAlert({ id: 'void' }), buildAlert({ id: 'refund', type: 'refund' })];
@@ -16,6 +24,16 @@ it('reviews every alert of the transaction after 5 s of playback', async () => {
   expect(getPendingAlertIds()).toEqual(['void', 'refund']);
   expect(screen.getByText('Marked reviewed')).toBeOnTheScreen();
   expect(await screen.findByText('Reviewed')).toBeOnTheScreen();
+});
+
+it('stays reviewed when a refetch arrives before the server has the review', async () => {
+  (await playTransaction()).advanceTime(5);
+
+  serveTransactions(buildVoidedSale({ store_name: 'Refetched store' }));
+  await act(() => queryClient.refetchQueries({ queryKey: transactionKeys.all }));
+
+  await screen.findByText('Refetched store');
+  expect(screen.getByText('Reviewed')).toBeOnTheScreen();
 });
 
 it('counts no time for a seek', async () => {

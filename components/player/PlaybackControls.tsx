@@ -101,7 +101,7 @@ function PlayButton({ size }: { size: number }): ReactElement {
 const Container = styled(Row)<{ $height: number }>`
   justify-content: space-between;
   min-height: ${({ $height }) => $height}px;
-  margin: 4px ${SPACING.screen}px 6px;
+  margin: 4px ${SPACING.screen}px 8px;
 `;
 
 const PlayCircle = styled(Touchable)<{ $size: number }>`

@@ -46,7 +46,7 @@ export function PlayerReceipt({ transaction }: { transaction: Transaction }): Re
           onPress={markersByRowId.has(item.id) ? handleRowPress : undefined}
         />
       )}
-      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 6 }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 4 }}
       maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={<DetailLink transactionId={transaction.id} />}
       {...autoScrollProps}

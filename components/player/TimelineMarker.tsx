@@ -12,6 +12,7 @@ import { TONES, type ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { usePlaybackStore } from '@/hooks/player/usePlayback';
+import { selectActiveMarker } from '@/store/playbackStore';
 import { getAlertType } from '@/utils/journal';
 import { getTappedMarker, type MarkerCluster } from '@/utils/player/clusters';
 import { formatOffset } from '@/utils/player/formatOffset';
@@ -38,6 +39,7 @@ export function TimelineMarker({ cluster, centerX }: TimelineMarkerProps): React
   const store = usePlaybackStore();
   const { event, offsetSeconds, isClamped } = cluster.anchor;
   const markerCount = cluster.markers.length;
+  const countText = markerCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(markerCount);
   const alertType = getAlertType(event.kind);
   const { text, fill } = alertType ? TONES[alertType] : UNFLAGGED_COLORS;
   const label = t(isClamped ? 'player.clampedMarker' : 'player.marker', {
@@ -46,15 +48,16 @@ export function TimelineMarker({ cluster, centerX }: TimelineMarkerProps): React
   });
 
   function handlePress(): void {
-    const { seekToMarker, selectedEventId } = store.getState();
-    seekToMarker(getTappedMarker(cluster, selectedEventId));
+    const playback = store.getState();
+    const isAtSelection = selectActiveMarker(playback)?.event.id === playback.selectedEventId;
+    playback.seekToMarker(getTappedMarker(cluster, isAtSelection ? playback.selectedEventId : undefined));
     void impactAsync(ImpactFeedbackStyle.Light);
   }
 
   return (
     <TouchTarget
       testID="timeline-marker"
-      aria-label={markerCount > 1 ? t('player.markerCluster', { marker: label, count: markerCount - 1 }) : label}
+      aria-label={markerCount > 1 ? t('player.andMore', { first: label, count: markerCount - 1 }) : label}
       onPress={handlePress}
       // Neighbouring touch targets overlap, and a flagged one takes the shared area.
       style={{ left: centerX - SIZE.touchTarget / 2, zIndex: alertType ? 2 : 1 }}
@@ -69,9 +72,9 @@ export function TimelineMarker({ cluster, centerX }: TimelineMarkerProps): React
       </Circle>
       <Stem $color={alertType ? text : 'borderControl'} />
       {markerCount > 1 && (
-        <Count>
+        <Count $digitCount={countText.length}>
           <CountText variant="badge" color="background" allowFontScaling={false}>
-            {markerCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : markerCount}
+            {countText}
           </CountText>
         </Count>
       )}
@@ -106,13 +109,12 @@ const Stem = styled.View<{ $color: ColorName }>`
   background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
 
-const Count = styled.View`
+const Count = styled.View<{ $digitCount: number }>`
   position: absolute;
   top: 3px;
-  right: 2px;
+  left: 27px;
   align-items: center;
-  min-width: 14px;
-  padding: 0px 3px;
+  width: ${({ $digitCount }) => 8 + 6 * $digitCount}px;
   border-radius: ${RADIUS.pill}px;
   background-color: ${({ theme }) => theme.colors.textPrimary};
 `;

@@ -92,6 +92,7 @@ const Layer = styled.View<{ $isHidden: boolean; $isLandscape: boolean }>`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};
   width: 100%;
   height: 100%;
+  overflow: hidden;
   z-index: ${({ $isHidden }) => ($isHidden ? 0 : 1)};
   opacity: ${({ $isHidden }) => ($isHidden ? 0 : 1)};
   pointer-events: ${({ $isHidden }) => ($isHidden ? 'none' : 'auto')};

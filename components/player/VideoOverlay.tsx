@@ -31,19 +31,19 @@ export function VideoOverlay({ transaction }: { transaction: Transaction }): Rea
   const isVideoLoaded = usePlayback(selectIsVideoLoaded);
   return (
     <>
-      <TopRow>
+      {isVideoLoaded && <AlertLabel alerts={transaction.alerts} />}
+      <BottomRow>
+        {isVideoLoaded && <StoreClock />}
         {isCompact && <CameraToggle clips={transaction.clips} />}
-        {isVideoLoaded && <AlertLabel alerts={transaction.alerts} />}
-      </TopRow>
-      {isVideoLoaded && <StoreClock />}
-      {(isVideoLoaded || isLandscape) && (
-        <RotateButton
-          aria-label={t(isLandscape ? 'player.exitLandscape' : 'player.enterLandscape')}
-          onPress={() => orientation.setOrientation(isLandscape ? 'portrait' : 'landscape')}
-        >
-          <MediaLabel icon={isLandscape ? 'minimize' : 'maximize'} />
-        </RotateButton>
-      )}
+        {(isVideoLoaded || isLandscape) && (
+          <OverlayButton
+            aria-label={t(isLandscape ? 'player.exitLandscape' : 'player.enterLandscape')}
+            onPress={() => orientation.setOrientation(isLandscape ? 'portrait' : 'landscape')}
+          >
+            <MediaLabel icon={isLandscape ? 'minimize' : 'maximize'} />
+          </OverlayButton>
+        )}
+      </BottomRow>
     </>
   );
 }
@@ -52,9 +52,17 @@ export function VideoOverlay({ transaction }: { transaction: Transaction }): Rea
 function AlertLabel({ alerts: [alert, ...otherAlerts] }: { alerts: Alert[] }): ReactElement | null {
   const { t } = useTranslation();
   if (!alert) return null;
-  const summary = `${t(`common.alertTypes.${alert.type}`)} ${formatAmount(alert.amount_cents, alert.currency)}`;
-  const text = otherAlerts.length > 0 ? `${summary} · +${otherAlerts.length}` : summary;
-  return <MediaLabel icon={ALERT_TYPE_ICONS[alert.type]} text={text} />;
+  const typeLabel = t(`common.alertTypes.${alert.type}`);
+  const first =
+    alert.amount_cents === 0 ? typeLabel : `${typeLabel} ${formatAmount(alert.amount_cents, alert.currency)}`;
+  return (
+    <AlertSlot>
+      <MediaLabel
+        icon={ALERT_TYPE_ICONS[alert.type]}
+        text={otherAlerts.length > 0 ? t('player.andMore', { first, count: otherAlerts.length }) : first}
+      />
+    </AlertSlot>
+  );
 }
 
 function StoreClock(): ReactElement {
@@ -74,41 +82,43 @@ function CameraToggle({ clips }: { clips: Clip[] }): ReactElement | null {
   const nextClip = clips[(clips.findIndex(({ id }) => id === clip?.id) + 1) % clips.length];
   if (!clip || !nextClip || nextClip.id === clip.id) return null;
   return (
-    <CameraButton
+    <OverlayButton
       aria-label={t('player.switchCamera', { camera: clip.camera_label })}
       onPress={() => selectClip(nextClip.id)}
     >
       <MediaLabel icon="repeat" text={clip.camera_label} />
-    </CameraButton>
+    </OverlayButton>
   );
 }
 
-const TopRow = styled(Row)`
+const AlertSlot = styled.View`
   position: absolute;
-  top: 0px;
+  top: 10px;
   left: 10px;
-  gap: 6px;
   max-width: 68%;
-  height: ${SIZE.touchTarget}px;
+  pointer-events: none;
 `;
 
-const CameraButton = styled(Touchable)`
-  flex-direction: row;
-  flex-shrink: 1;
-  align-items: center;
-  height: ${SIZE.touchTarget}px;
-`;
-
-const RotateButton = styled(Touchable)`
+const BottomRow = styled(Row).attrs({ pointerEvents: 'box-none' })`
   position: absolute;
-  right: 0px;
-  bottom: 0px;
-  padding: 10px;
+  right: 3px;
+  bottom: 3px;
+  left: 10px;
+  justify-content: flex-end;
 `;
 
 const ClockSlot = styled.View`
-  position: absolute;
-  bottom: 10px;
-  left: 10px;
+  margin-right: auto;
   pointer-events: none;
+`;
+
+const OverlayButton = styled(Touchable)`
+  flex-direction: row;
+  flex-shrink: 1;
+  align-items: center;
+  justify-content: center;
+  min-width: ${SIZE.touchTarget}px;
+  max-width: 32%;
+  height: ${SIZE.touchTarget}px;
+  padding: 0px 4px;
 `;

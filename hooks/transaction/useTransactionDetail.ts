@@ -5,6 +5,7 @@ import { isAccessRefusal } from '@/api/transactions';
 import type { Transaction } from '@/api/types';
 import type { RootStackParamList } from '@/constants/routes';
 
+import { useOptimisticReviews } from './useOptimisticReviews';
 import { useTransaction } from './useTransaction';
 
 interface TransactionDetail {
@@ -25,9 +26,10 @@ export function useTransactionDetail({
   });
   const resolvedId = transactionId ?? alertQuery.data?.transaction_id;
   const transactionQuery = useTransaction(resolvedId);
+  const transaction = useOptimisticReviews(transactionQuery.data);
 
   return {
-    transaction: isAccessRefusal(transactionQuery.error) ? undefined : transactionQuery.data,
+    transaction: isAccessRefusal(transactionQuery.error) ? undefined : transaction,
     query: resolvedId === undefined ? alertQuery : transactionQuery,
   };
 }

@@ -25,7 +25,7 @@ export const player = {
   },
   marker: '{{event}} at {{offset}}',
   clampedMarker: '{{event}}, outside this clip',
-  markerCluster: '{{marker}}, and {{count}} more',
+  andMore: '{{first}}, and {{count}} more',
   clockMismatch: 'Events fall outside this clip. The register and camera clocks may disagree.',
   status: {
     processing: { title: '$t(common.clip.processing)', help: 'The clip will play as soon as it’s ready.' },

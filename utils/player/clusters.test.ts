@@ -23,15 +23,22 @@ it('anchors a cluster on its flagged event', () => {
   expect(clusterMarkers(markers, 4)).toMatchObject([{ anchor: markers[1] }]);
 });
 
-it('cycles through the flagged events of a cluster on repeated taps', () => {
+it('cycles through the flagged events of a large cluster on repeated taps', () => {
   const [voided, scan, override] = [
     buildMarkerAt('void', 18),
     buildMarkerAt('scan', 19),
     buildMarkerAt('override', 20),
   ];
-  const [cluster] = clusterMarkers([voided, scan, override], 4);
+  const [cluster] = clusterMarkers([voided, scan, override, buildMarkerAt('tender', 21)], 4);
 
   const actual = [undefined, voided.event.id, override.event.id].map((eventId) => getTappedMarker(cluster, eventId));
 
   expect(actual).toEqual([voided, override, voided]);
+});
+
+it('reaches the drawer event beside a no-sale on the second tap', () => {
+  const [noSale, drawerOpen] = [buildMarkerAt('no_sale', 10), buildMarkerAt('drawer_open', 11)];
+  const [cluster] = clusterMarkers([noSale, drawerOpen], 4);
+
+  expect(getTappedMarker(cluster, noSale.event.id)).toBe(drawerOpen);
 });

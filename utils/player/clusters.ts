@@ -1,5 +1,7 @@
 import { isFlaggedMarker, type Marker } from './markers';
 
+const MAX_TAP_CYCLE_LENGTH = 3;
+
 export interface MarkerCluster {
   /** Gives the cluster its position and icon. */
   anchor: Marker;
@@ -21,9 +23,10 @@ export function clusterMarkers(markers: Marker[], minGapSeconds: number): Marker
   return clusters.sort((left, right) => left.anchor.offsetSeconds - right.anchor.offsetSeconds);
 }
 
-/** Repeated taps cycle through the flagged markers of `cluster`, or through all of them when none is flagged. */
+/** Repeated taps cycle through `cluster`. A large one skips to its flagged markers, which must stay a tap away. */
 export function getTappedMarker(cluster: MarkerCluster, selectedEventId: string | undefined): Marker {
-  const targets = isFlaggedMarker(cluster.anchor) ? cluster.markers.filter(isFlaggedMarker) : cluster.markers;
+  const isFlaggedOnly = cluster.markers.length > MAX_TAP_CYCLE_LENGTH && isFlaggedMarker(cluster.anchor);
+  const targets = isFlaggedOnly ? cluster.markers.filter(isFlaggedMarker) : cluster.markers;
   const selectedIndex = targets.findIndex((marker) => marker.event.id === selectedEventId);
   return targets[selectedIndex + 1] ?? cluster.anchor;
 }
