@@ -1,13 +1,17 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import type { Transaction } from '@/api/types';
 import type { RootNavigation } from '@/constants/routes';
-import { useReviewQueue } from '@/hooks/feed/useReviewQueue';
+import { useReviewQueue, type ReviewQueue } from '@/hooks/feed/useReviewQueue';
 import { useTransaction } from '@/hooks/transaction/useTransaction';
 import { hideToast } from '@/store/toastStore';
 
-export interface PlayerQueue extends ReturnType<typeof useReviewQueue> {
-  /** The transaction of `nextAlert`, once it has been preloaded. */
+/** Gives the current clip the network and the JavaScript thread while it starts. */
+const PRELOAD_DELAY_MS = 800;
+
+export interface PlayerQueue extends ReviewQueue {
+  /** The transaction of `nextAlert`, once it has loaded and its video may preload. */
   nextTransaction: Transaction | undefined;
   openNextAlert: () => void;
 }
@@ -17,6 +21,12 @@ export function usePlayerQueue(transactionId: string): PlayerQueue {
   const queue = useReviewQueue(transactionId);
   const nextTransactionId = queue.nextAlert?.transaction_id;
   const nextTransaction = useTransaction(nextTransactionId).data;
+  const [startedTransactionId, setStartedTransactionId] = useState<string>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setStartedTransactionId(transactionId), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [transactionId]);
 
   /** Keeps the player's route mounted, and drops the routes between it and the tabs so that one Back leaves. */
   function openNextAlert(): void {
@@ -30,5 +40,9 @@ export function usePlayerQueue(transactionId: string): PlayerQueue {
     });
   }
 
-  return { ...queue, nextTransaction, openNextAlert };
+  return {
+    ...queue,
+    nextTransaction: startedTransactionId === transactionId ? nextTransaction : undefined,
+    openNextAlert,
+  };
 }
