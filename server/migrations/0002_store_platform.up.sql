@@ -108,7 +108,7 @@ CREATE INDEX alerts_transaction ON alerts (transaction_id);
 CREATE INDEX alerts_feed ON alerts (store_id, raised_at, id) INCLUDE (type, status, cashier_id, amount_cents);
 CREATE INDEX alerts_feed_unreviewed ON alerts (store_id, raised_at, id) INCLUDE (type, cashier_id, amount_cents)
   WHERE status = 'new';
-CREATE INDEX alerts_feed_cashier ON alerts (cashier_id, store_id, raised_at, id) INCLUDE (type, status, amount_cents);
+CREATE INDEX alerts_feed_cashier ON alerts (cashier_id, raised_at, id) INCLUDE (store_id, type, status, amount_cents);
 
 -- A cashier may cover a shift at another store of the same organization. The cashier search reads this table.
 CREATE TABLE covering_cashiers (

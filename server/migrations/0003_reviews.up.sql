@@ -12,7 +12,7 @@ CREATE TABLE reviews (
   UNIQUE (alert_id, user_id)
 );
 CREATE INDEX reviews_log ON reviews (store_id, reviewed_at, id);
-CREATE INDEX reviews_log_user ON reviews (user_id, store_id, reviewed_at, id);
+CREATE INDEX reviews_log_user ON reviews (user_id, reviewed_at, id) INCLUDE (store_id);
 
 CREATE FUNCTION fill_review_alert_fields() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

@@ -17,6 +17,7 @@ WITH counted_alerts AS (
       WHERE store_id = s.id AND raised_at >= s.start_at AND raised_at < s.end_at AND %s
       ORDER BY raised_at DESC LIMIT @row_limit::int
     ) a
+  WHERE s.id = ANY(@store_ids::uuid[])
   LIMIT @row_limit::int
 )
 SELECT count(*), count(*) FILTER (
@@ -61,7 +62,7 @@ func (f AlertFilter) buildTimeline() timeline {
 	}
 	if f.CashierID != nil {
 		alerts.addCondition("cashier_id = @cashier_id::uuid", "cashier_id", f.CashierID)
-		alerts.isSparse = true
+		alerts.isSinglePerson = true
 	}
 	if f.Status != nil && *f.Status == "new" {
 		// A generic plan uses the partial index alerts_feed_unreviewed only for a literal.

@@ -11,7 +11,7 @@ func (d *Database) ListReviews(ctx context.Context, scope Scope, userID *string,
 	reviews := timeline{table: "reviews", timeColumn: "reviewed_at", detailView: "review_details", arguments: pgx.NamedArgs{}}
 	if userID != nil {
 		reviews.addCondition("user_id = @user_id::text", "user_id", userID)
-		reviews.isSparse = true
+		reviews.isSinglePerson = true
 	}
 	return listPage[ReviewDetail](ctx, d, reviews, scope, page)
 }

@@ -42,8 +42,8 @@ type timeline struct {
 	detailView string
 	conditions []string
 	arguments  pgx.NamedArgs
-	// isSparse is true when few rows match, and an index finds them per store.
-	isSparse bool
+	// isSinglePerson is true when a condition selects one cashier or one reviewer.
+	isSinglePerson bool
 }
 
 // addCondition adds an SQL condition that refers to value as @argumentName.
@@ -77,7 +77,10 @@ func listPage[Row any](ctx context.Context, d *Database, t timeline, scope Scope
 		statement := fmt.Sprintf(pageStatement, t.table, t.timeColumn, t.joinConditions(), scan, t.detailView)
 		return queryWithGenericPlan[Row](ctx, d, statement, t.buildArguments(scope, page))
 	}
-	if len(scope.StoreIDs) >= minNewestScanStoreCount && scope.ToDate == nil && !t.isSparse {
+	if t.isSinglePerson {
+		return runScan(personScan)
+	}
+	if len(scope.StoreIDs) >= minNewestScanStoreCount && scope.ToDate == nil {
 		if rows, err := runScan(newestRowsScan); err != nil || len(rows) == int(page.RowLimit) {
 			return rows, err
 		}

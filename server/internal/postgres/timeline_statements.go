@@ -15,12 +15,15 @@ const storeBounds = `
 SELECT id,
   coalesce(get_day_start(@from_date::date, timezone), '-infinity') AS start_at,
   coalesce(get_day_start(@to_date::date + 1, timezone), 'infinity') AS end_at
-FROM stores WHERE id = ANY(@store_ids::uuid[])`
+FROM stores`
+
+// isInStores stays a hash lookup because of IS TRUE. As a join it would read every row before the sort.
+const isInStores = `(store_id IN (SELECT unnest(@store_ids::uuid[]))) IS TRUE`
 
 // perStoreScan samples each store's newest rows. The row_limit newest samples include every store on the page,
 // and no row on the page is older than all of them.
 const perStoreScan = `
-WITH store_bounds AS MATERIALIZED (` + storeBounds + `
+WITH store_bounds AS MATERIALIZED (` + storeBounds + ` WHERE id = ANY(@store_ids::uuid[])
 ), samples AS (
   SELECT s.*, r.sort_time FROM store_bounds s, LATERAL (` + storeRows + ` LIMIT @sample_size::int) r
   ORDER BY r.sort_time DESC, r.id DESC LIMIT @row_limit::int
@@ -40,12 +43,21 @@ ORDER BY sort_time DESC, id DESC`
 
 // newestRowsScan filters the scan_limit newest rows of all stores, so only a full page is a complete result.
 // It stops at noon UTC on from_date, by when that date has begun in every time zone.
-// IS TRUE keeps the store test a hash lookup, where a join would read all scan_limit rows before it sorts them.
 const newestRowsScan = `
 SELECT id, sort_time FROM (
   SELECT * FROM source_rows
   WHERE sort_time >= coalesce((@from_date::date + time '12:00') AT TIME ZONE 'UTC', '-infinity')
   ORDER BY sort_time DESC, id DESC LIMIT @scan_limit::int
 ) newest_rows
-WHERE is_match AND (store_id IN (SELECT unnest(@store_ids::uuid[]))) IS TRUE
+WHERE is_match AND ` + isInStores + `
+ORDER BY sort_time DESC, id DESC LIMIT @row_limit::int`
+
+// personScan reads one cashier's or reviewer's rows in order. Its index range is a day wider than the dates on
+// each side, which covers every time zone.
+const personScan = `
+SELECT id, sort_time FROM source_rows
+WHERE is_match AND ` + isInStores + `
+  AND sort_time >= coalesce(get_day_start(@from_date::date - 1, 'UTC'), '-infinity')
+  AND sort_time < coalesce(get_day_start(@to_date::date + 2, 'UTC'), 'infinity')
+  AND (SELECT sort_time >= start_at AND sort_time < end_at FROM (` + storeBounds + `) s WHERE s.id = store_id)
 ORDER BY sort_time DESC, id DESC LIMIT @row_limit::int`
