@@ -12,8 +12,9 @@ import (
 )
 
 const (
-	batchSize = 500
-	retention = 24 * time.Hour
+	pageSize        = 500
+	outboxBatchSize = 2000
+	retention       = 24 * time.Hour
 )
 
 // Event is an alert_created, alert_reviewed or clip_updated event.
@@ -54,18 +55,16 @@ func (l *Log) ReadPage(ctx context.Context, afterEventID int64, storeIDs []uuid.
 	return l.readPage(ctx, postgres.ListStreamEventsParams{AfterEventID: afterEventID, StoreIDs: storeIDs})
 }
 
-// DrainOutbox appends the committed outbox rows to the log. A lock admits one replica at a time, so a reader that
-// sees an event id has seen every lower one.
+// DrainOutbox appends up to outboxBatchSize committed outbox rows to the log. A lock admits one replica at a time,
+// so a reader that sees an event id has seen every lower one.
 func (l *Log) DrainOutbox(ctx context.Context) error {
 	hasRows, err := l.database.HasOutboxRows(ctx)
-	for hasRows && err == nil {
+	if hasRows {
 		err = l.database.RunInTransaction(ctx, func(queries *postgres.Queries) error {
 			if err := queries.LockStreamEvents(ctx); err != nil {
 				return err
 			}
-			rowCount, err := queries.MoveOutboxRows(ctx, postgres.MoveOutboxRowsParams{RowLimit: batchSize, Now: l.now()})
-			hasRows = rowCount == batchSize
-			return err
+			return queries.MoveOutboxRows(ctx, postgres.MoveOutboxRowsParams{RowLimit: outboxBatchSize, Now: l.now()})
 		})
 	}
 	if err != nil {
@@ -81,7 +80,7 @@ func (l *Log) DeleteExpired(ctx context.Context) error {
 
 func (l *Log) readPage(ctx context.Context, params postgres.ListStreamEventsParams) (Page, error) {
 	var page Page
-	params.RowLimit = batchSize + 1
+	params.RowLimit = pageSize + 1
 	err := l.database.RunInSnapshot(ctx, func(queries *postgres.Queries) error {
 		bounds, err := queries.GetStreamBounds(ctx)
 		if err != nil {
@@ -98,8 +97,8 @@ func (l *Log) readPage(ctx context.Context, params postgres.ListStreamEventsPara
 	if err != nil {
 		return Page{}, fmt.Errorf("read events after id %d: %w", params.AfterEventID, err)
 	}
-	if len(page.Events) > batchSize {
-		return Page{Events: page.Events[:batchSize], LastEventID: page.Events[batchSize-1].ID, HasMore: true}, nil
+	if len(page.Events) > pageSize {
+		return Page{Events: page.Events[:pageSize], LastEventID: page.Events[pageSize-1].ID, HasMore: true}, nil
 	}
 	return page, nil
 }

@@ -7,6 +7,7 @@ import (
 	"strconv"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/r3labs/sse/v2"
 	"github.com/stretchr/testify/require"
@@ -15,7 +16,7 @@ import (
 	"tillsight/internal/stream"
 )
 
-// EventStream is an open GET /alerts/stream response. It reads from the socket only on demand.
+// EventStream is an open GET /alerts/stream response. A read that waits longer than WaitTimeout fails.
 type EventStream struct {
 	// Close disconnects. It also runs when the test ends.
 	Close  func()
@@ -29,10 +30,10 @@ type StreamMessage struct {
 	Data openapi.StreamEvent
 }
 
-// OpenStream connects with query, which is empty or starts with "?". Reads fail once WaitTimeout has passed.
+// OpenStream connects with query, which is empty or starts with "?".
 func (c *Client) OpenStream(t testing.TB, query string) *EventStream {
 	t.Helper()
-	ctx, cancel := context.WithTimeout(t.Context(), WaitTimeout)
+	ctx, cancel := context.WithCancel(t.Context())
 	t.Cleanup(cancel)
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.BaseURL+"/alerts/stream"+query, nil)
 	require.NoError(t, err)
@@ -53,6 +54,7 @@ func (c *Client) OpenLiveStream(t testing.TB) *EventStream {
 
 // ReadMessage returns the next message, or io.EOF once the server has ended the stream.
 func (s *EventStream) ReadMessage() (StreamMessage, error) {
+	defer time.AfterFunc(WaitTimeout, s.Close).Stop()
 	var message StreamMessage
 	block, err := s.reader.ReadEvent()
 	if err != nil {
@@ -73,6 +75,7 @@ func (s *EventStream) ReadMessage() (StreamMessage, error) {
 
 // ReadUntilError discards messages, and returns the error that ends the stream.
 func (s *EventStream) ReadUntilError() error {
+	defer time.AfterFunc(WaitTimeout, s.Close).Stop()
 	for {
 		if _, err := s.ReadMessage(); err != nil {
 			return err
@@ -91,6 +94,7 @@ func (s *EventStream) RequireMessage(t testing.TB) StreamMessage {
 // RequireEvent returns the next message that is not a heartbeat.
 func (s *EventStream) RequireEvent(t testing.TB) StreamMessage {
 	t.Helper()
+	defer time.AfterFunc(WaitTimeout, s.Close).Stop()
 	for {
 		if message := s.RequireMessage(t); message.Type != stream.TypeHeartbeat {
 			return message

@@ -5,19 +5,17 @@ SELECT EXISTS (SELECT FROM stream_outbox);
 -- The timeout releases the lock of a replica that freezes or loses its network inside the transaction.
 SELECT set_config('idle_in_transaction_session_timeout', '3s', true), pg_advisory_xact_lock(hashtext('stream_events'));
 
--- name: MoveOutboxRows :one
+-- name: MoveOutboxRows :exec
 -- Requires LockStreamEvents. Discards the rows of transactions without an alert, which no screen shows.
 WITH moved AS (
-  DELETE FROM stream_outbox WHERE id IN (SELECT id FROM stream_outbox ORDER BY id LIMIT sqlc.arg(row_limit)::int)
+  DELETE FROM stream_outbox WHERE id = ANY(ARRAY(SELECT id FROM stream_outbox ORDER BY id LIMIT sqlc.arg(row_limit)::int))
   RETURNING *
-), inserted AS (
-  INSERT INTO stream_events (id, type, store_id, transaction_id, alert_id, created_at)
-  SELECT (SELECT coalesce(max(id), 0) FROM stream_events) + row_number() OVER (ORDER BY m.id),
-    m.type, m.store_id, m.transaction_id, m.alert_id, sqlc.arg(now)::timestamptz
-  FROM moved m
-  WHERE EXISTS (SELECT FROM alerts a WHERE a.transaction_id = m.transaction_id)
 )
-SELECT count(*) FROM moved;
+INSERT INTO stream_events (id, type, store_id, transaction_id, alert_id, created_at)
+SELECT (SELECT coalesce(max(id), 0) FROM stream_events) + row_number() OVER (ORDER BY m.id),
+  m.type, m.store_id, m.transaction_id, m.alert_id, sqlc.arg(now)::timestamptz
+FROM moved m
+WHERE EXISTS (SELECT FROM alerts a WHERE a.transaction_id = m.transaction_id);
 
 -- name: GetStreamBounds :one
 -- A cursor is valid when it is in [last_pruned_event_id, last_event_id].
