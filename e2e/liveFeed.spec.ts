@@ -1,6 +1,6 @@
 import { buildFlaggedSale, buildNumberedVoids, getAlertRows, getNewAlertsPill, scrollToAlert } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { shiftClock } from './support/phone';
+import { setOffline, shiftClock, waitUntilStored } from './support/phone';
 import { signIn } from './support/signIn';
 import { setClipStatus, writeTransaction, writeTransactions } from './support/storePlatform';
 
@@ -50,6 +50,21 @@ test('polling shows the pill while the stream is blocked', async ({ page, store,
   await writeTransaction(store);
 
   await expect(getNewAlertsPill(page)).toHaveAccessibleName('1 new');
+});
+
+test('alerts raised while offline reach the pill on reconnection', async ({ page, store, user }) => {
+  await writeTransaction(store);
+  await signIn(page, user);
+  await waitUntilStored(page, 'Coffee 16 oz');
+  await setOffline(page, true);
+  await page.reload();
+  await expect(page.getByText('You’re offline. Showing saved data.')).toBeVisible();
+
+  await writeTransactions(store, buildNumberedVoids(2));
+  await setOffline(page, false);
+
+  await expect(getNewAlertsPill(page)).toHaveAccessibleName('2 new');
+  await expect(getAlertRows(page)).toHaveCount(1);
 });
 
 test("a row's thumbnail appears when its clip becomes ready", async ({ page, store, user }) => {

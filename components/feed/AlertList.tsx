@@ -10,6 +10,7 @@ import { Fill } from '@/components/ui/Layout';
 import { reloadFeed, useAlertFeed } from '@/hooks/feed/useAlertFeed';
 import { useAlertStream } from '@/hooks/feed/useAlertStream';
 import { useFeedCatchUp } from '@/hooks/feed/useFeedCatchUp';
+import { useRowLayout } from '@/hooks/feed/useRowLayout';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useFilterStore } from '@/store/filterStore';
 import { showToast } from '@/store/toastStore';
@@ -33,6 +34,7 @@ function getAlertDate(alert: Alert): string {
 export function AlertList(): ReactElement {
   const { t } = useTranslation();
   const { contentPadding } = useTabBarLayout();
+  const noticePadding = CAUGHT_UP_NOTICE_PADDING[useRowLayout().isLargeText ? 'largeText' : 'regularText'];
   const filters = useFilterStore((state) => state.filters);
   const query = useAlertFeed(filters);
   const alerts = useMemo(() => flattenPages(query.data), [query.data]);
@@ -67,7 +69,7 @@ export function AlertList(): ReactElement {
         onScrollBeginDrag={cancelCatchUp}
         skeleton={<FeedSkeleton />}
         emptyState={<FeedEmptyState filters={filters} />}
-        bottomPadding={contentPadding + (isQueue ? CAUGHT_UP_NOTICE_PADDING : 0)}
+        bottomPadding={contentPadding + (isQueue ? noticePadding : 0)}
       />
       <NewAlertsPill onPress={handlePillPress} />
       {isQueue && alerts.length > 0 && <CaughtUpNotice filters={filters} alerts={alerts} />}

@@ -13,7 +13,7 @@ import type { FeedFilters } from '@/utils/feed/filters';
 import { hasReadyClip } from '@/utils/feed/reviewQueue';
 
 /** The extra bottom padding that lets the last row scroll clear of the notice. */
-export const CAUGHT_UP_NOTICE_PADDING = 56;
+export const CAUGHT_UP_NOTICE_PADDING = { regularText: 56, largeText: 140 };
 
 interface CaughtUpNoticeProps {
   filters: FeedFilters;

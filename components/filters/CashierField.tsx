@@ -104,17 +104,7 @@ export function CashierField({ cashier, storeIds, onChange }: CashierFieldProps)
               <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
             </OptionContent>
           )}
-          renderRightIcon={() => (
-            <Trailing $hasCaption={cashier !== null}>
-              {cashier ? (
-                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-                  {formatCaption(cashier)}
-                </AppText>
-              ) : (
-                <Icon name="chevron-down" />
-              )}
-            </Trailing>
-          )}
+          renderRightIcon={() => <Trailing>{!cashier && <Icon name="chevron-down" />}</Trailing>}
           flatListProps={{
             accessibilityLabel: t('filters.cashier'),
             keyboardDismissMode: 'on-drag',
@@ -124,6 +114,11 @@ export function CashierField({ cashier, storeIds, onChange }: CashierFieldProps)
         />
         {cashier && <IconButton isPlain icon="x" label={t('filters.clearCashier')} onPress={() => onChange(null)} />}
       </FieldFrame>
+      {cashier && (
+        <AppText variant="caption" color="textSecondary">
+          {formatCaption(cashier)}
+        </AppText>
+      )}
     </FormField>
   );
 }
@@ -140,11 +135,7 @@ const OptionContent = styled(Row)`
 `;
 
 // Its height sets the height of the dropdown's touch target.
-const Trailing = styled.View<{ $hasCaption: boolean }>`
-  flex: 1;
-  align-items: ${({ $hasCaption }) => ($hasCaption ? 'stretch' : 'flex-end')};
-  justify-content: center;
-  min-width: ${({ $hasCaption }) => ($hasCaption ? '45%' : '34px')};
+const Trailing = styled(Row)`
   min-height: 48px;
-  padding: 0px 8px;
+  padding-right: 8px;
 `;

@@ -14,7 +14,7 @@ export function useDropdownAppearance(): Partial<ComponentProps<typeof Dropdown>
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const textStyle: TextStyle = { ...TYPOGRAPHY.input, flex: -1, color: colors.textPrimary };
+  const textStyle: TextStyle = { ...TYPOGRAPHY.input, color: colors.textPrimary };
   return {
     mode: 'modal',
     dropdownPosition: 'bottom',

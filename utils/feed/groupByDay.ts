@@ -29,7 +29,9 @@ export function groupByDay<Item extends { id: string }>(
     const date = getDate(item);
     if (headingDate === undefined || date < headingDate) {
       headingDate = date < today ? date : today;
-      entries.push({ kind: 'heading', key: headingDate, label: formatDayHeading(headingDate, today) });
+      // A list anchors its scroll position to a key. A constant first key keeps it at the top when a day is added.
+      const key = entries.length === 0 ? 'firstHeading' : headingDate;
+      entries.push({ kind: 'heading', key, label: formatDayHeading(headingDate, today) });
     }
     entries.push({ kind: 'item', key: item.id, item, headingDate });
   }
