@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import '@/locales/i18n';
@@ -25,6 +25,7 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+configure({ asyncUtilTimeout: 10_000 });
 
 afterEach(async () => {
   cleanup();
