@@ -110,6 +110,20 @@ func TestCommandNamesMissingDatabaseURL(t *testing.T) {
 	require.ErrorContains(t, testCLI{}.run(t, "migrate").err, "DATABASE_URL is not set")
 }
 
+func TestServeNamesMissingVariables(t *testing.T) {
+	t.Parallel()
+
+	result := testCLI{}.run(t, "serve")
+
+	require.ErrorContains(t, result.err, "REDIS_URL")
+	require.ErrorContains(t, result.err, "SIGNING_KEY")
+}
+
+func TestCommandNamesMissingArgument(t *testing.T) {
+	t.Parallel()
+	require.ErrorContains(t, testCLI{}.run(t, "users", "disable").err, "usage: tillsight users disable PHONE_OR_ID")
+}
+
 func TestUnknownSubcommandFails(t *testing.T) {
 	t.Parallel()
 	require.ErrorContains(t, testCLI{}.run(t, "users", "delete").err, `unknown command "delete"`)

@@ -2,6 +2,7 @@ package main
 
 import (
 	"errors"
+	"fmt"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/google/uuid"
@@ -57,9 +58,20 @@ func newCommandGroup(use, short string, subcommands ...*cobra.Command) *cobra.Co
 	return group
 }
 
+// requireOneArgument differs from cobra.ExactArgs by naming the argument in its error.
+func requireOneArgument(command *cobra.Command, args []string) error {
+	if len(args) != 1 {
+		return fmt.Errorf("expected 1 argument, received %d; usage: %s", len(args), command.UseLine())
+	}
+	return nil
+}
+
 func addOrgFlag(command *cobra.Command, orgID *uuid.UUID) {
 	command.Flags().Func("org", "`ID` of the organization", func(text string) error {
-		return orgID.UnmarshalText([]byte(text))
+		if orgID.UnmarshalText([]byte(text)) != nil {
+			return errors.New("expected a UUID; see `tillsight organizations list`")
+		}
+		return nil
 	})
 	requireFlags(command, "org")
 }

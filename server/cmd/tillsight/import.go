@@ -34,7 +34,7 @@ func newImportStoresCommand(environment environment) *cobra.Command {
 A row matches an existing store by id, else by code, else by name. Stores that the file omits are kept.
 If any row is invalid, every error is listed and nothing is written.`,
 		Example: `  tillsight stores import stores.csv --org "$ORG_ID" --dry-run`,
-		Args:    cobra.ExactArgs(1),
+		Args:    requireOneArgument,
 		RunE: environment.withDatabase(func(command *cobra.Command, args []string, database *postgres.Database) error {
 			changes, err := importFile(args[0], func(file io.Reader) (provisioning.Changes[provisioning.Store], error) {
 				return provisioning.ImportStores(command.Context(), database, flags.orgID, file, flags.isDryRun)
@@ -62,7 +62,7 @@ A row matches an existing user by phone number, and that user keeps their passwo
 a generated password. Users that the file omits are kept.
 If any row is invalid, every error is listed and nothing is written.`,
 		Example: `  tillsight users import users.csv --org "$ORG_ID" --passwords-output passwords.csv`,
-		Args:    cobra.ExactArgs(1),
+		Args:    requireOneArgument,
 		RunE: environment.withDatabase(func(command *cobra.Command, args []string, database *postgres.Database) error {
 			table, err := loadUserTable(command.Context(), database, flags.orgID)
 			if err != nil {

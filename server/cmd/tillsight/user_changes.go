@@ -21,7 +21,7 @@ func newUserCommand(environment environment, name, short string, handler func(*c
 		Use:     name + " PHONE_OR_ID",
 		Short:   short,
 		Example: "  tillsight users " + name + " +13125550100",
-		Args:    cobra.ExactArgs(1),
+		Args:    requireOneArgument,
 		RunE: environment.withDatabase(func(command *cobra.Command, args []string, database *postgres.Database) error {
 			user, err := provisioning.FindUser(command.Context(), database, args[0], phoneRegion)
 			if err != nil {

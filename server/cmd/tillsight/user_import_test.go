@@ -44,13 +44,14 @@ func readPasswordRecords(t *testing.T, path string) [][]string {
 	return records[1:]
 }
 
-func (c testCLI) requirePasswordsMatch(t *testing.T, passwordsPath string, expectedCount int) {
+// requirePasswordsMatch requires that the file holds the current password of every user.
+func (c testCLI) requirePasswordsMatch(t *testing.T, passwordsPath string) {
 	t.Helper()
 	databaseURL, err := c.environment.getDatabaseURL()
 	require.NoError(t, err)
 	database := postgrestest.OpenURL(t, databaseURL)
 	records := readPasswordRecords(t, passwordsPath)
-	require.Len(t, records, expectedCount)
+	require.Len(t, records, len(c.listRows(t, "users")))
 	for _, record := range records {
 		user, err := database.GetSignInUser(t.Context(), record[1])
 		require.NoError(t, err)
@@ -83,7 +84,7 @@ func TestImportUsersWritesPasswordsToOwnerOnlyFile(t *testing.T) {
 	info, err := os.Stat(passwordsPath)
 	require.NoError(t, err)
 	require.Equal(t, os.FileMode(0o600), info.Mode().Perm())
-	cli.requirePasswordsMatch(t, passwordsPath, 2)
+	cli.requirePasswordsMatch(t, passwordsPath)
 }
 
 func TestImportUsersEscapesFormulaInPasswordsFile(t *testing.T) {
@@ -110,7 +111,7 @@ func TestImportUsersAgainChangesNothingAndKeepsPasswords(t *testing.T) {
 	result := cli.importCSV(t, "users", usersCSV, "--passwords-output", passwordsPath)
 
 	require.Equal(t, "0 created, 0 updated, 2 unchanged.", result.stdout)
-	cli.requirePasswordsMatch(t, passwordsPath, 2)
+	cli.requirePasswordsMatch(t, passwordsPath)
 }
 
 func TestImportUsersUpdateKeepsPasswordAndDisabledStatus(t *testing.T) {
@@ -122,7 +123,7 @@ func TestImportUsersUpdateKeepsPasswordAndDisabledStatus(t *testing.T) {
 	cli.importUsers(t, usersHeader+"Ann Park,(312) 555-0100,reviewer,101")
 
 	require.Contains(t, cli.listRows(t, "users"), "+13125550100|Ann Park|reviewer|disabled|101")
-	cli.requirePasswordsMatch(t, passwordsPath, 2)
+	cli.requirePasswordsMatch(t, passwordsPath)
 }
 
 func TestImportUsersNeverOverwritesPasswordsFile(t *testing.T) {
@@ -134,7 +135,7 @@ func TestImportUsersNeverOverwritesPasswordsFile(t *testing.T) {
 
 	require.ErrorIs(t, result.err, os.ErrExist)
 	require.Len(t, cli.listRows(t, "users"), 2)
-	cli.requirePasswordsMatch(t, passwordsPath, 2)
+	cli.requirePasswordsMatch(t, passwordsPath)
 }
 
 func TestImportUsersDryRunShowsChangesAndWritesNothing(t *testing.T) {

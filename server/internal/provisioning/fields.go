@@ -31,16 +31,24 @@ func ParsePhone(text, region string) (string, error) {
 		return "", err
 	}
 	number, err := phonenumbers.Parse(spreadsheet.RemoveNumberFormat(text), region)
+	if err == nil && !phonenumbers.IsValidNumber(number) && isValidWithPlusSign(text) {
+		return "", fmt.Errorf(`phone %q looks like an international number without its "+"; `+
+			`format the column as text and enter the value again`, text)
+	}
 	// The parser drops an extension, and turns other letters into keypad digits.
-	isWellFormed := err == nil && number.GetExtension() == "" &&
-		!strings.ContainsFunc(text, unicode.IsLetter) &&
-		phonenumbers.IsPossibleNumberWithReason(number) == phonenumbers.IS_POSSIBLE
-	// A spreadsheet drops a leading "+", so a number without one must also lie in an assigned range of region.
-	if !isWellFormed || (!strings.Contains(text, "+") && !phonenumbers.IsValidNumber(number)) {
+	if err != nil || number.GetExtension() != "" || strings.ContainsFunc(text, unicode.IsLetter) ||
+		phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
 		return "", fmt.Errorf("phone %q is neither an international number such as +13125550100 "+
 			"nor a national number of region %s", text, region)
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil
+}
+
+// isValidWithPlusSign detects a number whose leading "+" a spreadsheet has dropped.
+func isValidWithPlusSign(text string) bool {
+	digits := spreadsheet.RemoveNumberFormat(text)
+	number, err := phonenumbers.Parse("+"+digits, "")
+	return err == nil && digits == phonenumbers.NormalizeDigitsOnly(digits) && phonenumbers.IsValidNumber(number)
 }
 
 // ParsePhoneRegion returns text as an upper-case ISO 3166 country code.

@@ -22,6 +22,15 @@ func TestParsePhoneAcceptsNumberAsPeopleWriteIt(t *testing.T) {
 	}
 }
 
+func TestParsePhoneAcceptsNationalNumberOutsideKnownRanges(t *testing.T) {
+	t.Parallel()
+
+	actual, err := provisioning.ParsePhone("(312) 555-0257", "US")
+
+	require.NoError(t, err)
+	require.Equal(t, "+13125550257", actual)
+}
+
 func TestParsePhoneRefusesNumberThatCouldBeMisread(t *testing.T) {
 	t.Parallel()
 	expectedErrorByText := map[string]string{
@@ -29,7 +38,8 @@ func TestParsePhoneRefusesNumberThatCouldBeMisread(t *testing.T) {
 		"1.31256E+10":      "scientific notation",
 		"1,31256E+10":      "scientific notation",
 		"555-0100":         "national number of region US",
-		"4512345678":       "national number of region US", // Danish, without its "+".
+		"4532123456":       `without its "+"`, // Danish, and as long as a US number.
+		"442079460958":     `without its "+"`,
 		"312-555-0100 x12": "national number of region US",
 		"312-555-O1OO":     "national number of region US",
 		"+1312555010":      "national number of region US",

@@ -59,6 +59,9 @@ func UpdateUser(ctx context.Context, database *postgres.Database, user User, inp
 	if user, err = applyUserInput(user, input, stores); err != nil {
 		return user, err
 	}
+	if user.Role == RoleAdmin && input.Role == nil && input.Stores != nil {
+		return user, fmt.Errorf("user %s is an admin and sees every store; add --role reviewer to limit them", user.Phone)
+	}
 	return user, updateUser(ctx, database.Queries, user)
 }
 
