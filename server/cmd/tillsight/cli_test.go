@@ -27,12 +27,11 @@ type commandResult struct {
 
 func startCLI(t *testing.T) testCLI {
 	t.Helper()
-	return connectCLI(t, postgrestest.CreateDatabase(t))
+	return newTestCLI(postgrestest.CreateDatabase(t)).withNewOrganization(t)
 }
 
-func connectCLI(t *testing.T, databaseURL string) testCLI {
-	t.Helper()
-	return testCLI{environment: environment{"DATABASE_URL=" + databaseURL}}.withNewOrganization(t)
+func newTestCLI(databaseURL string) testCLI {
+	return testCLI{environment: environment{"DATABASE_URL=" + databaseURL}}
 }
 
 func (c testCLI) withNewOrganization(t *testing.T) testCLI {
@@ -91,14 +90,14 @@ func writeFile(t *testing.T, content string) string {
 
 func TestCommandRefusesUnmigratedDatabase(t *testing.T) {
 	t.Parallel()
-	cli := testCLI{environment: environment{"DATABASE_URL=" + postgrestest.CreateEmptyDatabase(t)}}
+	cli := newTestCLI(postgrestest.CreateEmptyDatabase(t))
 
 	require.ErrorContains(t, cli.run(t, "organizations", "list").err, "run `tillsight migrate`")
 }
 
 func TestMigratePreparesEmptyDatabase(t *testing.T) {
 	t.Parallel()
-	cli := testCLI{environment: environment{"DATABASE_URL=" + postgrestest.CreateEmptyDatabase(t)}}
+	cli := newTestCLI(postgrestest.CreateEmptyDatabase(t))
 
 	cli.mustRun(t, "migrate")
 

@@ -25,10 +25,10 @@ func TestParsePhoneAcceptsNumberAsPeopleWriteIt(t *testing.T) {
 func TestParsePhoneAcceptsNationalNumberOutsideKnownRanges(t *testing.T) {
 	t.Parallel()
 
-	actual, err := provisioning.ParsePhone("(312) 555-0257", "US")
+	actual, err := provisioning.ParsePhone("(999) 555-0100", "US")
 
 	require.NoError(t, err)
-	require.Equal(t, "+13125550257", actual)
+	require.Equal(t, "+19995550100", actual)
 }
 
 func TestParsePhoneRefusesNumberThatCouldBeMisread(t *testing.T) {
