@@ -70,7 +70,7 @@ const styles = {
     display: 'grid',
     gap: 8,
     width: 300,
-    font: '14px/1.5 system-ui, sans-serif',
+    font: '14px/1.5 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     color: lightColors.textPrimary,
   },
   title: { display: 'flex', alignItems: 'center', gap: 10, margin: 0, fontSize: 22, letterSpacing: -0.4 },

@@ -1,3 +1,6 @@
+// This import comes first, because expo-notifications warns while it loads.
+import './muteKnownWarnings';
+
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +8,9 @@ import { Fill, Row } from '@/components/ui/Layout';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/theme';
+
+/** Above this text size, the title needs the icon's width to keep its words whole. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export interface SettingsRowProps {
   icon: IconName;
@@ -23,9 +27,10 @@ export function SettingsRow({
   caption,
   children,
 }: PropsWithChildren<SettingsRowProps>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Container $gap={12}>
-      <IconTile icon={icon} tone={tone} size={34} />
+      {fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} size={34} />}
       <Fill $gap={1}>
         <AppText>{title}</AppText>
         {caption !== undefined && (
