@@ -17,7 +17,7 @@ export function useEvidencePackages(isFocused: boolean): UseInfiniteQueryResult<
     queryKey: evidenceKey,
     queryFn: ({ pageParam }) => fetchEvidencePackages(pageParam),
     ...CURSOR_PAGINATION,
-    select: flattenPages<EvidencePackage>,
+    select: (data) => flattenPages(data),
     staleTime: 0,
     subscribed: isFocused,
   });
