@@ -27,6 +27,14 @@ ${loginLines.join('\n')}
 `);
 }
 
+/** Metro builds a bundle on its first request, so requesting it now overlaps that build with the server's. */
+async function prebuildPreview(appUrl: string): Promise<void> {
+  await waitUntilAvailable(`${appUrl}/status`);
+  const html = await (await fetch(appUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  await (await fetch(`${appUrl}${bundlePath}`)).arrayBuffer();
+}
+
 async function startDev(): Promise<void> {
   const { lan, reset } = parseArgs({
     options: { lan: { type: 'boolean', default: false }, reset: { type: 'boolean', default: false } },
@@ -36,6 +44,7 @@ async function startDev(): Promise<void> {
   const apiUrl = `http://${apiHost}:${API_PORT}`;
   await assertPortIsFree(appHost, APP_PORT, 'DEV_APP_PORT');
 
+  console.log('Starting Tillsight. The first start compiles the server and seeds the database.');
   const { result } = concurrently(
     [
       `go -C server run ./dev -host ${apiHost} -reset=${reset}`,
@@ -53,6 +62,8 @@ async function startDev(): Promise<void> {
     { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
   );
   void printSummaryWhenReady(apiUrl, `${appHost}:${APP_PORT}`);
+  // Metro reports a failed build itself.
+  if (!lan) prebuildPreview(`http://${appHost}:${APP_PORT}`).catch(() => undefined);
   // The command that failed has printed its own error.
   await result.catch(() => process.exit(1));
 }
