@@ -24,9 +24,10 @@ export function usePlayerQueue(transactionId: string): PlayerQueue {
   const [startedTransactionId, setStartedTransactionId] = useState<string>();
 
   useEffect(() => {
+    if (nextTransactionId === undefined) return undefined;
     const timer = setTimeout(() => setStartedTransactionId(transactionId), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [transactionId]);
+  }, [transactionId, nextTransactionId]);
 
   /** Keeps the player's route mounted, and drops the routes between it and the tabs so that one Back leaves. */
   function openNextAlert(): void {
