@@ -102,7 +102,8 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
       },
       seekToMarker: ({ offsetSeconds, event }) => get().seekToOffset(offsetSeconds, event.id),
       togglePlayback() {
-        const { isPaused, playhead, fileDurationSeconds = Infinity, seekToOffset } = get();
+        const isPaused = selectIsPaused(get());
+        const { playhead, fileDurationSeconds = Infinity, seekToOffset } = get();
         if (isPaused && playhead.offsetSeconds >= fileDurationSeconds - END_TOLERANCE_SECONDS) seekToOffset(0);
         set({ isPaused: !isPaused });
       },
@@ -118,6 +119,11 @@ export function selectActiveMarker({ markers, playhead, selectedEventId }: Playb
 
 export function selectReviewProgress({ playhead, fileDurationSeconds }: PlaybackState): number {
   return computeReviewProgress(playhead.playedSeconds, fileDurationSeconds);
+}
+
+/** A seek to the end also stops playback, although the video player may not report that it has ended. */
+export function selectIsPaused({ isPaused, playhead, fileDurationSeconds = Infinity }: PlaybackState): boolean {
+  return isPaused || playhead.offsetSeconds >= fileDurationSeconds;
 }
 
 export function selectIsVideoLoaded(state: PlaybackState): boolean {

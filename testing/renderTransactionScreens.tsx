@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Transaction } from '@/api/types';
 import { ClipPlayerScreen } from '@/app/transaction/ClipPlayerScreen';
@@ -12,9 +12,6 @@ import { videoPlayers } from './fakeVideoPlayer';
 import { mockApi } from './mockApi';
 import { buildVoidedSale } from './playerBuilders';
 import { renderWithProviders } from './renderWithProviders';
-
-// The player mounts after two requests, and preloads after a further delay.
-configure({ asyncUtilTimeout: 10_000 });
 
 const Stack = createNativeStackNavigator();
 

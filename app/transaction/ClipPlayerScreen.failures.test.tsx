@@ -80,8 +80,7 @@ it('shows "Connect to watch clips" when the server does not sign a URL in time',
 });
 
 it('shows "Connect to watch clips" after 15 s of buffering', async () => {
-  // StatusBar keeps its last immediate, and passing a fake one to Node's clearImmediate stalls all later immediates.
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearImmediate'] });
+  jest.useFakeTimers();
   const player = await playTransaction();
 
   await player.emitStatus('loading');

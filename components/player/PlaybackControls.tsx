@@ -11,7 +11,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
 import type { PlayerSettings } from '@/hooks/player/usePlayerSettings';
-import { selectActiveMarker, selectIsVideoLoaded } from '@/store/playbackStore';
+import { selectActiveMarker, selectIsPaused, selectIsVideoLoaded } from '@/store/playbackStore';
 import { findNextMarker, findPreviousMarker } from '@/utils/player/markers';
 
 import { PlayGlyph } from './PlayGlyph';
@@ -88,7 +88,7 @@ export function PlaybackControls({ settings }: { settings: PlayerSettings }): Re
 function PlayButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const isVideoLoaded = usePlayback(selectIsVideoLoaded);
-  const isPaused = usePlayback((playback) => playback.isPaused);
+  const isPaused = usePlayback(selectIsPaused);
   const togglePlayback = usePlayback((playback) => playback.togglePlayback);
   const action = isVideoLoaded && !isPaused ? 'pause' : 'play';
   return (

@@ -22,7 +22,9 @@ export function PlayerReceipt({ transaction }: { transaction: Transaction }): Re
   const activeRowId = activeEvent && getReceiptRowId(activeEvent, transaction);
   const rows = useMemo(() => buildReceiptRows(transaction), [transaction]);
   const markersByRowId = useMemo(() => indexMarkersByRowId(markers, transaction), [markers, transaction]);
-  const autoScrollProps = useAutoScroll<ReceiptRow>(rows.findIndex((row) => row.id === activeRowId));
+  const eventSeekCount = usePlayback(({ selectedEventId, seekCount }) => (selectedEventId ? seekCount : 0));
+  const activeRowIndex = rows.findIndex((row) => row.id === activeRowId);
+  const autoScrollProps = useAutoScroll<ReceiptRow>(activeRowIndex, eventSeekCount);
 
   const handleRowPress = useCallback(
     (rowId: string) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { Alert } from '@/api/types';
@@ -27,10 +28,12 @@ export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
   const Footer = isLandscape ? SidePanelFooter : ScreenFooter;
   const { nextAlert, isLoading, remainingCount, isCountCapped, noVideoCount } = queue;
   const isAtEnd = !nextAlert && !isLoading;
+  const hasRoomForCount = useWindowDimensions().fontScale <= MAX_FONT_SCALE.chrome && !isLandscape;
   const nextLabel =
-    remainingCount > 0 && !isLandscape
+    remainingCount > 0 && hasRoomForCount
       ? t('player.nextAlertWithCount', { remaining: formatCount(remainingCount, isCountCapped) })
       : t('player.nextAlert');
+  const buttonSize = { isCompact, maxFontSizeMultiplier: MAX_FONT_SCALE.chrome };
 
   return (
     <Footer>
@@ -44,12 +47,12 @@ export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
         {alerts.length > 0 && <ReviewStatus alerts={alerts} />}
         <ButtonSlot>
           {isAtEnd ? (
-            <Button isCompact={isCompact} label={t('transaction.backToFeed')} onPress={returnToFeed} />
+            <Button {...buttonSize} label={t('transaction.backToFeed')} onPress={returnToFeed} />
           ) : (
             <Button
-              isCompact={isCompact}
+              {...buttonSize}
               label={nextLabel}
-              trailingIcon={isCompact && !isLandscape ? undefined : 'arrow-right'}
+              trailingIcon={isCompact ? undefined : 'arrow-right'}
               isBusy={!nextAlert}
               onPress={queue.openNextAlert}
             />

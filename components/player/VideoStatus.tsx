@@ -31,7 +31,16 @@ export function VideoStatus({ status, onRetry }: VideoStatusProps): ReactElement
       <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
         {t(`player.status.${status}.help`)}
       </AppText>
-      {onRetry && <Button isCompact variant="link" icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />}
+      {onRetry && (
+        <Button
+          maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+          isCompact
+          variant="link"
+          icon="refresh-cw"
+          label={t('common.retry')}
+          onPress={onRetry}
+        />
+      )}
     </Container>
   );
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,19 +7,22 @@ import { WrappingRow } from '@/components/ui/Layout';
 import type { ColorName } from '@/constants/colors';
 import type { TextVariant } from '@/constants/theme';
 
+const MIN_LABEL_WIDTH_PERCENT = 45;
+
 interface ValueRowProps extends PropsWithChildren {
   label: string;
   variant: TextVariant;
   color: ColorName;
 }
 
-/** A label with `children` at its right. They move below it when they would take more than half the width. */
+/** A label with `children` at its right. They move below it when they would leave it too narrow to read. */
 export function ValueRow({ label, variant, color, children }: ValueRowProps): ReactElement {
+  const widthPercent = Math.min(MIN_LABEL_WIDTH_PERCENT * useWindowDimensions().fontScale, 100);
   return (
     <Container>
-      <Label variant={variant} color={color}>
+      <AppText variant={variant} color={color} style={{ flexGrow: 1, width: `${widthPercent}%` }}>
         {label}
-      </Label>
+      </AppText>
       {children}
     </Container>
   );
@@ -28,9 +32,4 @@ const Container = styled(WrappingRow)`
   align-items: baseline;
   justify-content: flex-end;
   column-gap: 10px;
-`;
-
-const Label = styled(AppText)`
-  flex-grow: 1;
-  width: 45%;
 `;

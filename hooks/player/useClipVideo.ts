@@ -3,6 +3,7 @@ import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { selectIsPaused } from '@/store/playbackStore';
 
 import { usePlayback, usePlaybackStore } from './usePlayback';
 
@@ -33,10 +34,13 @@ export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout
   const store = usePlaybackStore();
   const player = useVideoPlayer(url);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [isBuffering, setIsBuffering] = useState(true);
-  const isSuspended = usePlayback(({ isPaused, isScrubbing }) => isPaused || isScrubbing);
+  const [isBufferEmpty, setIsBufferEmpty] = useState(true);
+  const isPaused = usePlayback(selectIsPaused);
+  const isScrubbing = usePlayback((playback) => playback.isScrubbing);
   const seekCount = usePlayback((playback) => playback.seekCount);
-  const isPlaying = isLoaded && isVisible && !isSuspended;
+  const isPlaying = isLoaded && isVisible && !isPaused && !isScrubbing;
+  // iOS can report an empty buffer while paused, such as at the end of the file.
+  const isBuffering = isBufferEmpty && !(isLoaded && isPaused);
   const timeoutMs = BUFFERING_TIMEOUT_MS[useIsOnline() ? 'online' : 'offline'];
   const handleTimeout = useEffectEvent(onTimeout);
 
@@ -52,7 +56,7 @@ export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout
 
   useEventListener(player, 'statusChange', ({ status }) => {
     // Android reports `idle` at the end of the file.
-    setIsBuffering(status !== 'readyToPlay' && !(status === 'idle' && isLoaded));
+    setIsBufferEmpty(status !== 'readyToPlay' && !(status === 'idle' && isLoaded));
     if (status === 'readyToPlay') handleReady();
     if (status === 'error') onError();
   });
