@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"net/http"
 	"net/http/httptest"
 	"os"
 	"testing"
@@ -56,7 +57,11 @@ type Bucket struct {
 func CreateBucket(t testing.TB, settings config.S3) *Bucket {
 	t.Helper()
 	settings.Bucket = "test-" + uuid.NewString()
-	bucket := &Bucket{S3: media.NewClient(settings), S3Config: settings}
+	// The idle connections of the SDK's own HTTP client cannot be closed, and would count as leaked goroutines.
+	httpClient := &http.Client{Transport: &http.Transport{}}
+	t.Cleanup(httpClient.CloseIdleConnections)
+	client := s3.New(media.NewClient(settings).Options(), func(options *s3.Options) { options.HTTPClient = httpClient })
+	bucket := &Bucket{S3: client, S3Config: settings}
 	_, err := bucket.S3.CreateBucket(t.Context(), &s3.CreateBucketInput{Bucket: &settings.Bucket})
 	require.NoError(t, err)
 	return bucket
