@@ -1,7 +1,6 @@
 import FaceIdIcon from '@hugeicons/core-free-icons/FaceIdIcon';
 import FingerPrintIcon from '@hugeicons/core-free-icons/FingerPrintIcon';
 import LockPasswordIcon from '@hugeicons/core-free-icons/LockPasswordIcon';
-import SquareUnlock02Icon from '@hugeicons/core-free-icons/SquareUnlock02Icon';
 import { HugeiconsIcon } from '@hugeicons/react-native';
 import type { ReactElement } from 'react';
 
@@ -13,7 +12,7 @@ const METHOD_ICONS = {
   fingerprint: FingerPrintIcon,
   biometrics: FingerPrintIcon,
   passcode: LockPasswordIcon,
-  none: SquareUnlock02Icon,
+  none: LockPasswordIcon,
 };
 
 interface LockMethodIconProps {
