@@ -1,6 +1,5 @@
-import type { ComponentType, ReactElement } from 'react';
-
 import { createApp } from '@/app/createApp';
+import type { ComponentType, ReactElement } from 'react';
 
 import { devServices } from './devServices';
 import { NotificationBanner } from './system/NotificationBanner';
