@@ -14,7 +14,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** A push notification or link carries only `alertId`; an evidence package, only `transactionId`. */
   TransactionDetail: { transactionId: string; alertId?: string } | { transactionId?: undefined; alertId: string };
-  ClipPlayer: { transactionId: string; alertId?: string; clipId?: string };
+  ClipPlayer: { transactionId: string; clipId?: string };
   CashierPatterns: undefined;
 };
 

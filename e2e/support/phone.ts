@@ -55,7 +55,7 @@ export async function backgroundApp(page: Page, durationSeconds: number) {
 export async function setOffline(page: Page, isOffline: boolean) {
   if (isOffline) await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
   else await page.unroute(`${API_URL}/**`);
-  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  await page.evaluate(() => Reflect.get(navigator, 'connection').dispatchEvent(new Event('change')));
 }
 
 /** Delivers an alert link to the running app. In a browser, expo-linking reads the address on each message event. */
