@@ -10,10 +10,10 @@ import (
 	"flag"
 	"log"
 	"os"
-	"os/exec"
-	"path/filepath"
 	"strconv"
 	"testing"
+
+	"tillsight/internal/testutil"
 )
 
 // serverBinaryPath is the production binary, built with the race detector unless benchmarks are running.
@@ -25,11 +25,10 @@ func TestMain(m *testing.M) {
 		log.Panicf("create build directory: %v", err)
 	}
 	defer os.RemoveAll(buildDirectory)
-	serverBinaryPath = filepath.Join(buildDirectory, "tillsight")
 	flag.Parse()
 	raceFlag := "-race=" + strconv.FormatBool(flag.Lookup("test.bench").Value.String() == "")
-	if output, err := exec.Command("go", "build", raceFlag, "-o", serverBinaryPath, "tillsight/cmd/tillsight").CombinedOutput(); err != nil {
-		log.Panicf("build cmd/tillsight: %v\n%s", err, output)
+	if serverBinaryPath, err = testutil.BuildServerBinary(buildDirectory, raceFlag); err != nil {
+		log.Panic(err)
 	}
 	m.Run()
 }

@@ -34,13 +34,13 @@ func TestSessionsAndStreamsRecoverAfterDatabaseOutage(t *testing.T) {
 	cluster := startCluster(t)
 	setDatabaseAvailable(t, cluster, false)
 	for _, replica := range cluster.replicas {
-		replica.waitForOutput(t, "stream polling failed")
+		replica.WaitForOutput(t, "stream polling failed")
 	}
 
 	setDatabaseAvailable(t, cluster, true)
 
 	for _, replica := range cluster.replicas {
-		replica.waitForOutput(t, "stream polling recovered")
+		replica.WaitForOutput(t, "stream polling recovered")
 		testutil.WaitUntil(t, "the feed loads", func() bool { return replica.client.Get(t, "/alerts").StatusCode == http.StatusOK })
 		events := replica.client.OpenLiveStream(t)
 		require.Equal(t, cluster.CreateAlert(t, cluster.store).ID, events.RequireEvent(t).Data.Alert.ID)

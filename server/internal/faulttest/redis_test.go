@@ -21,7 +21,7 @@ import (
 func TestAPIWorksWhileRedisIsDown(t *testing.T) {
 	cluster := startCluster(t)
 
-	cluster.redis.kill(t)
+	cluster.redis.Kill(t)
 
 	client := testutil.SignIn(t, cluster.replicas[0].client.BaseURL, cluster.CreateReviewer(t, cluster.store))
 	events := client.OpenLiveStream(t)
@@ -30,7 +30,7 @@ func TestAPIWorksWhileRedisIsDown(t *testing.T) {
 	require.Len(t, testutil.DecodeOK[openapi.AlertPage](t, client.Get(t, "/alerts")).Items, 1)
 	require.Equal(t, http.StatusOK, client.Post(t, "/reviews", openapi.ReviewInput{AlertID: alert.ID}).StatusCode)
 	evidencePackage := testutil.DecodeOK[openapi.EvidencePackage](t, client.PostEvidence(t, clip))
-	require.Equal(t, http.StatusOK, cluster.replicas[1].client.Get(t, strings.TrimPrefix(evidencePackage.URL, publicBaseURL)).StatusCode)
+	require.Equal(t, http.StatusOK, cluster.replicas[1].client.Get(t, strings.TrimPrefix(evidencePackage.URL, testutil.ProcessPublicBaseURL)).StatusCode)
 }
 
 func TestEveryPushIsDeliveredAfterRedisReturnsEmpty(t *testing.T) {
@@ -53,9 +53,9 @@ func TestEveryPushIsDeliveredAfterRedisReturnsEmpty(t *testing.T) {
 	}
 
 	createAlerts()
-	cluster.redis.kill(t)
+	cluster.redis.Kill(t)
 	createAlerts()
-	cluster.replicas[0].waitForOutput(t, "job polling failed")
+	cluster.replicas[0].WaitForOutput(t, "job polling failed")
 	startRedis(t, cluster.redisPort)
 
 	for _, alertID := range alertIDs {

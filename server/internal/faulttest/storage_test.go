@@ -20,7 +20,7 @@ func TestFeedAndReceiptsWorkWhileStorageIsDown(t *testing.T) {
 	alert, _ := cluster.createAlertWithClip(t)
 	cluster.CreateReceiptLine(t, alert.TransactionID)
 
-	cluster.minIO.kill(t)
+	cluster.minIO.Kill(t)
 
 	for _, replica := range cluster.replicas {
 		require.Equal(t, http.StatusOK, replica.client.Get(t, "/readyz").StatusCode)
@@ -34,7 +34,7 @@ func TestNoEvidenceLinkIsCreatedWhileStorageIsDown(t *testing.T) {
 	client := cluster.replicas[0].client
 	_, clip := cluster.createAlertWithClip(t)
 
-	cluster.minIO.kill(t)
+	cluster.minIO.Kill(t)
 
 	testutil.RequireError(t, client.PostEvidence(t, clip), http.StatusBadGateway, "archive_failed")
 	require.Empty(t, testutil.DecodeOK[openapi.EvidencePackagePage](t, client.Get(t, "/evidence")).Items)

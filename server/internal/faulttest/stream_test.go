@@ -33,7 +33,7 @@ func TestReconnectingClientReceivesEveryAlertAfterReplicaIsKilled(t *testing.T) 
 	stopWriters := startAlertWriters(t, cluster, 16)
 
 	receiveAlerts(1000)
-	cluster.replicas[0].kill(t)
+	cluster.replicas[0].Kill(t)
 	events = cluster.replicas[1].client.OpenStream(t, fmt.Sprint("?after_event_id=", lastEventID))
 	receiveAlerts(3000)
 	stopWriters()
@@ -53,7 +53,7 @@ func TestStalledReaderIsDisconnectedWhileOtherReceivesEveryEvent(t *testing.T) {
 	activeEvents := replica.client.OpenLiveStream(t)
 
 	// The server's write blocks only once the events have filled the socket buffers, which hold a few megabytes.
-	for alertCount := 0; replica.getGauge(t, "tillsight_open_streams") == 2; alertCount += 500 {
+	for alertCount := 0; replica.GetGauge(t, "tillsight_open_streams") == 2; alertCount += 500 {
 		require.Less(t, alertCount, 1_000_000, "the stalled stream is still open")
 		cluster.CreateAlertBatch(t, cluster.store, 500)
 		for range 500 {
@@ -68,7 +68,7 @@ func TestClosedStreamsLeaveNoGoroutines(t *testing.T) {
 	const maxUnrelatedGoroutineCount = 10
 	cluster := startCluster(t)
 	replica := cluster.replicas[0]
-	initialCount := replica.getGauge(t, "go_goroutines")
+	initialCount := replica.GetGauge(t, "go_goroutines")
 
 	for range 20 {
 		client := testutil.SignIn(t, replica.client.BaseURL, cluster.CreateReviewer(t, cluster.store))
@@ -80,7 +80,7 @@ func TestClosedStreamsLeaveNoGoroutines(t *testing.T) {
 	}
 
 	testutil.WaitUntil(t, "the goroutines of 200 streams have ended", func() bool {
-		return replica.getGauge(t, "go_goroutines") <= initialCount+maxUnrelatedGoroutineCount
+		return replica.GetGauge(t, "go_goroutines") <= initialCount+maxUnrelatedGoroutineCount
 	})
 }
 
