@@ -25,14 +25,16 @@ CREATE INDEX push_deliveries_due ON push_deliveries (next_attempt_at) WHERE stat
 CREATE INDEX push_deliveries_age ON push_deliveries (created_at);
 
 CREATE INDEX user_profiles_admins ON user_profiles (org_id) WHERE role = 'admin';
+CREATE INDEX user_profiles_stores ON user_profiles USING gin (store_ids);
 
 -- The devices that may be told of each alert now. Read when a delivery is created, and again when it is sent.
 CREATE VIEW push_recipients AS
 SELECT a.id AS alert_id, a.transaction_id, a.store_id, a.type, a.raised_at, a.amount_cents,
   d.id AS device_id, d.token, d.platform
 FROM alerts a
--- OFFSET 0 keeps the store condition inside store_access. A plain join would expand every user's stores first.
-CROSS JOIN LATERAL (SELECT user_id FROM store_access WHERE store_id = a.store_id OFFSET 0) access
+-- The indexes find candidates, and store_access decides. Without OFFSET 0, a join would expand every user's stores first.
+CROSS JOIN LATERAL (SELECT id FROM user_profiles WHERE store_ids @> ARRAY[a.store_id] OR role = 'admin' OFFSET 0) candidate
+CROSS JOIN LATERAL (SELECT user_id FROM store_access WHERE user_id = candidate.id AND store_id = a.store_id OFFSET 0) access
 JOIN device_tokens d ON d.user_id = access.user_id
 WHERE a.raised_at > now() - interval '1 hour'
   AND a.type <> ALL(d.muted_types)
