@@ -88,7 +88,7 @@ CREATE TABLE clips (
   created_at timestamptz NOT NULL DEFAULT now(),
   CONSTRAINT clips_ready_has_video_key CHECK (status <> 'ready' OR video_key IS NOT NULL)
 );
-CREATE INDEX clips_transaction ON clips (transaction_id);
+CREATE INDEX clips_transaction ON clips (transaction_id) INCLUDE (status);
 
 CREATE TABLE alerts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -106,7 +106,7 @@ CREATE TABLE alerts (
 CREATE INDEX alerts_transaction ON alerts (transaction_id);
 -- Each feed index includes the remaining filter columns, so that every filter is an index-only scan.
 CREATE INDEX alerts_feed ON alerts (store_id, raised_at, id) INCLUDE (type, status, cashier_id, amount_cents);
-CREATE INDEX alerts_feed_unreviewed ON alerts (store_id, raised_at, id) INCLUDE (type, cashier_id, amount_cents)
+CREATE INDEX alerts_feed_unreviewed ON alerts (store_id, raised_at, id) INCLUDE (type, cashier_id, amount_cents, transaction_id)
   WHERE status = 'new';
 CREATE INDEX alerts_feed_cashier ON alerts (cashier_id, raised_at, id) INCLUDE (store_id, type, status, amount_cents);
 
