@@ -58,6 +58,9 @@ func (q *Queries) loadChildRows(ctx context.Context, records []*TransactionRecor
 		ids[index] = record.ID
 		byID[record.ID] = record
 	}
+	if _, err := q.db.Exec(ctx, useGenericPlans); err != nil {
+		return err
+	}
 
 	lines, linesErr := q.ListTransactionLines(ctx, ids)
 	for _, line := range lines {
