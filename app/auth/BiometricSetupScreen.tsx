@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockLayout } from '@/components/lock/LockLayout';
-import { SettingsRow } from '@/components/settings/SettingsRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconRow } from '@/components/ui/IconRow';
 import { Divider } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useLockMethod } from '@/hooks/lock/useLockMethod';
@@ -50,11 +50,11 @@ export function BiometricSetupScreen(): ReactElement {
       }
     >
       <Card>
-        <SettingsRow icon="clock" title={t('lock.setup.timeoutBenefit')} />
+        <IconRow icon="clock" title={t('lock.setup.timeoutBenefit')} />
         <Divider />
-        <SettingsRow icon="eye-off" title={t('lock.setup.switcherBenefit')} />
+        <IconRow icon="eye-off" title={t('lock.setup.switcherBenefit')} />
         <Divider />
-        <SettingsRow icon="settings" title={t('lock.setup.settingsBenefit')} />
+        <IconRow icon="settings" title={t('lock.setup.settingsBenefit')} />
       </Card>
     </LockLayout>
   );

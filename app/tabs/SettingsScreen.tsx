@@ -7,7 +7,7 @@ import { LockSetting } from '@/components/settings/LockSetting';
 import { NotificationSettings } from '@/components/settings/NotificationSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutButton } from '@/components/settings/SignOutButton';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -31,9 +31,7 @@ export function SettingsScreen(): ReactElement {
           <Column $gap={SPACING.list}>
             <NotificationSettings />
             <SignOutButton variant="destructive" />
-            <AppText variant="caption" color="textSecondary" align="center">
-              {t('settings.version', { version: APP_VERSION })}
-            </AppText>
+            <Caption align="center">{t('settings.version', { version: APP_VERSION })}</Caption>
           </Column>
         </Content>
       </ScrollView>

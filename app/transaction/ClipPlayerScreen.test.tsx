@@ -155,3 +155,13 @@ it('returns to portrait when it closes', async () => {
 
   expect(orientation.setOrientation.mock.calls.flat()).toEqual(['sensor', 'landscape', 'portrait']);
 });
+
+it('locks to portrait while the Evidence sheet is open', async () => {
+  serveTransactions(buildVoidedSale());
+  const { orientation } = renderRoute('ClipPlayer');
+  await loadVideo();
+
+  pressButton('Create evidence link');
+
+  expect(orientation.setOrientation).toHaveBeenLastCalledWith('portrait');
+});

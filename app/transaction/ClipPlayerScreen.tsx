@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemeProvider } from 'styled-components/native';
 
+import { EvidenceSheet } from '@/components/evidence/EvidenceSheet';
 import { TransactionPlayer } from '@/components/player/TransactionPlayer';
 import { TransactionFallback } from '@/components/transaction/TransactionFallback';
 import { Fill } from '@/components/ui/Layout';
@@ -25,7 +26,10 @@ export function ClipPlayerScreen({ route }: RootScreenProps<'ClipPlayer'>): Reac
   const settings = usePlayerSettings();
   const isContentHidden = useLockStore(selectIsContentHidden);
   const isScreenVisible = useIsFocused() && !isContentHidden;
-  useSensorOrientation(isScreenVisible);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isVideoVisible = isScreenVisible && !isSheetVisible;
+  // The Evidence sheet opens in portrait, because the landscape keyboard leaves no room for its fields.
+  useSensorOrientation(isVideoVisible);
 
   // A phone has few video decoders, so a covered player releases the one that it preloads with.
   const preloadedTransaction = isScreenVisible ? queue.nextTransaction : undefined;
@@ -45,9 +49,16 @@ export function ClipPlayerScreen({ route }: RootScreenProps<'ClipPlayer'>): Reac
                 settings={settings}
                 queue={queue}
                 isPreloading={mounted !== transaction}
-                isScreenVisible={isScreenVisible}
+                isScreenVisible={isVideoVisible}
+                onCreateEvidence={() => setIsSheetVisible(true)}
               />
             ))}
+            <EvidenceSheet
+              key={transaction.id}
+              transaction={transaction}
+              isVisible={isSheetVisible}
+              onClose={() => setIsSheetVisible(false)}
+            />
           </Fill>
         ) : (
           <>

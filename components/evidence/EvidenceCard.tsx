@@ -6,6 +6,7 @@ import type { EvidencePackage } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { PaddedCard } from '@/components/ui/Card';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
 import { Fill, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
@@ -56,9 +57,7 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
               {storeName}
             </ShrinkingText>
           </WrappingRow>
-          <AppText variant="caption" color="textSecondary">
-            {dates}
-          </AppText>
+          <Caption>{dates}</Caption>
         </Fill>
       </Summary>
       <Row $gap={8}>

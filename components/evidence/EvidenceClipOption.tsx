@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import type { Clip } from '@/api/types';
-import { AppText } from '@/components/ui/AppText';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
-import { Fill } from '@/components/ui/Layout';
 import { SelectionMark } from '@/components/ui/OptionRow';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
 import { formatOffset } from '@/utils/player/formatOffset';
@@ -37,14 +36,7 @@ export function EvidenceClipOption({ clip, isIncluded, onChange }: EvidenceClipO
     >
       {/* The caption gives the status, whose label would not fit in a thumbnail of this size. */}
       <Thumbnail status="ready" clipId={clip.id} thumbnailUrl={isReady ? clip.thumbnail_url : undefined} />
-      <Fill $gap={2}>
-        <AppText variant="label" color={isReady ? 'textPrimary' : 'textSecondary'}>
-          {clip.camera_label}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {caption}
-        </AppText>
-      </Fill>
+      <RowText title={clip.camera_label} caption={caption} color={isReady ? 'textPrimary' : 'textSecondary'} />
       <MarkFrame $isEnabled={isReady}>
         <SelectionMark role="checkbox" isSelected={isIncluded} />
       </MarkFrame>

@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import type { EvidencePackage } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Fill, Row, WrappingRow } from '@/components/ui/Layout';
@@ -31,9 +32,9 @@ export function EvidenceLink({ evidencePackage }: EvidenceLinkProps): ReactEleme
         <AppText variant="subtitle" align="center">
           {evidencePackage.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
+        <Caption align="center">
           {t('evidence.link.contents', { count: evidencePackage.clip_ids.length })} · {formatLinkEnd(evidencePackage)}
-        </AppText>
+        </Caption>
       </Column>
       <UrlRow $gap={10}>
         <Icon name="link" size={16} />
@@ -43,9 +44,7 @@ export function EvidenceLink({ evidencePackage }: EvidenceLinkProps): ReactEleme
           </AppText>
         </Fill>
       </UrlRow>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t('evidence.link.warning')}
-      </AppText>
+      <Caption align="center">{t('evidence.link.warning')}</Caption>
     </Column>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { flattenPages } from '@/api/pagination';
 import type { Alert } from '@/api/types';
+import { DayList } from '@/components/ui/DayList';
 import { Fill } from '@/components/ui/Layout';
 import { reloadFeed, useAlertFeed } from '@/hooks/feed/useAlertFeed';
 import { useAlertStream } from '@/hooks/feed/useAlertStream';
@@ -19,7 +20,6 @@ import { getStoreDate } from '@/utils/storeTime';
 
 import { AlertRow } from './AlertRow';
 import { CAUGHT_UP_NOTICE_PADDING, CaughtUpNotice } from './CaughtUpNotice';
-import { DayList } from './DayList';
 import { FeedEmptyState } from './FeedEmptyState';
 import { FeedSkeleton } from './FeedSkeleton';
 import { NewAlertsPill } from './NewAlertsPill';

@@ -5,10 +5,11 @@ import styled from 'styled-components/native';
 
 import type { Alert } from '@/api/types';
 import { AlertTypeBadge } from '@/components/ui/AlertTypeBadge';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row, ShrinkingText } from '@/components/ui/Layout';
+import { RowLine } from '@/components/ui/RowLine';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RootNavigation } from '@/constants/routes';
 import { RADIUS } from '@/constants/theme';
@@ -18,7 +19,6 @@ import { formatAmount } from '@/utils/money';
 import { formatRelativeTime, formatStoreDateTime } from '@/utils/storeTime';
 
 import { AlertCard } from './AlertCard';
-import { RowLine } from './RowLine';
 
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
     cashierName,
     formatStoreDateTime(alert.raised_at, alert.raised_at_zone),
     ...(clipStatus === 'ready' ? [] : [t(`common.clip.${clipStatus}`)]),
-    t(`feed.status.${alert.status}`),
+    t(`common.alertStatus.${alert.status}`),
   ];
 
   return (
@@ -84,11 +84,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
 
 /** A component of its own, so that a clock tick doesn't re-render the row. */
 function RelativeTime({ instant }: { instant: string }): ReactElement {
-  return (
-    <AppText variant="caption" color="textSecondary">
-      {formatRelativeTime(instant, useNow())}
-    </AppText>
-  );
+  return <Caption>{formatRelativeTime(instant, useNow())}</Caption>;
 }
 
 const Line = styled(Row)<{ $wraps: boolean }>`

@@ -14,7 +14,7 @@ export function FeedEmptyState({ filters }: { filters: FeedFilters }): ReactElem
   const clearButton = <Button variant="secondary" icon="x" label={t('feed.empty.clear')} onPress={clearFilters} />;
 
   if (account?.stores.length === 0) {
-    return <StateView icon="map-pin" title={t('feed.noStores.title')} message={t('feed.noStores.help')} />;
+    return <StateView icon="map-pin" title={t('common.noStores.title')} message={t('common.noStores.help')} />;
   }
   if (filters.view === 'toReview') {
     const message = t(hasActiveFilters ? 'feed.caughtUp.filteredHelp' : 'feed.caughtUp.help');

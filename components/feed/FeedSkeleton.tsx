@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { DaySkeleton } from '@/components/ui/DaySkeleton';
 import { Fill } from '@/components/ui/Layout';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
 import { useRowLayout } from '@/hooks/feed/useRowLayout';
 
 import { AlertCard } from './AlertCard';
-import { DaySkeleton } from './DaySkeleton';
 
 const ROW_COUNT = 6;
 

@@ -7,7 +7,7 @@ import { buildEvent } from '@/testing/mockEventStream';
 import { buildAlertPage, buildNamedAlert, mockFeedApi, renderFeed } from '@/testing/renderFeed';
 import { DEFAULT_FILTERS } from '@/utils/feed/filters';
 
-import { DayList } from './DayList';
+import { DayList } from '@/components/ui/DayList';
 
 // Each render of a row renders its thumbnail once.
 const renderThumbnail = jest.spyOn(clipThumbnailModule, 'ClipThumbnail');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { FormField } from '@/components/ui/FormField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatMinimumAmount, formatShortAmount } from '@/utils/feed/minimumAmount';
@@ -25,9 +25,9 @@ export function AmountField({ minAmountCents, currencies, onChange }: AmountFiel
     <FormField label={t('filters.amount')}>
       <SegmentedControl label={t('filters.amount')} options={options} value={minAmountCents} onChange={onChange} />
       {currencies.length > 1 && (
-        <AppText variant="caption" color="textSecondary">
+        <Caption>
           {minAmountCents > 0 ? t('filters.storeCurrencyAmounts', { amounts }) : t('filters.storeCurrency')}
-        </AppText>
+        </Caption>
       )}
     </FormField>
   );

@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Store } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { WrappingRow } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { SearchableList } from '@/components/ui/SearchableList';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStores } from '@/hooks/feed/useStores';
 import { useDraft } from '@/hooks/filters/useDraft';
 import { showToast } from '@/store/toastStore';
 import { MAX_SELECTED_STORE_COUNT, toggleValue } from '@/utils/feed/filters';
+
+import { StoreList } from './StoreList';
 
 interface StorePickerSheetProps {
   isVisible: boolean;
@@ -19,10 +19,6 @@ interface StorePickerSheetProps {
   storeIds: string[];
   onApply: (storeIds: string[]) => void;
   onClose: () => void;
-}
-
-function getStoreSearchText(store: Store): string {
-  return `${store.name} ${store.code ?? ''}`;
 }
 
 export function StorePickerSheet({ isVisible, storeIds, onApply, onClose }: StorePickerSheetProps): ReactElement {
@@ -65,16 +61,13 @@ export function StorePickerSheet({ isVisible, storeIds, onApply, onClose }: Stor
         </>
       }
     >
-      <SearchableList
-        items={orderedStores}
-        searchPlaceholder={t('filters.searchStores')}
-        getKey={(store) => store.id}
-        getSearchText={getStoreSearchText}
-        renderItem={(store) => (
+      <StoreList
+        stores={orderedStores}
+        renderRow={(store, caption) => (
           <OptionRow
             role="checkbox"
             title={store.name}
-            caption={store.code ? t('filters.storeNumber', { code: store.code }) : undefined}
+            caption={caption}
             isSelected={selectedIds.includes(store.id)}
             onPress={() => handleStorePress(store.id)}
           />

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LockMethod } from '@/services/biometricService';
 
 import { LockMethodIcon } from './LockMethodIcon';
@@ -22,6 +23,7 @@ interface LockLayoutProps extends PropsWithChildren {
 export function LockLayout({ method, title, message, actions, children }: LockLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
   return (
     <Screen>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
@@ -35,7 +37,7 @@ export function LockLayout({ method, title, message, actions, children }: LockLa
             <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
               {title}
             </AppText>
-            <AppText aria-live="polite" color="textSecondary" align="center">
+            <AppText color="textSecondary" align="center">
               {message}
             </AppText>
           </Column>

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import type { AlertType, CashierStats } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Fill, Row, WrappingRow } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,9 +42,7 @@ export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowPr
         <Identity $gap={8}>
           <Names>
             <AppText variant="label">{cashier.name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {cashier.store_name}
-            </AppText>
+            <Caption>{cashier.store_name}</Caption>
           </Names>
           {isUnusuallyHigh && <Badge tone="primary" label={t('patterns.unusuallyHigh')} />}
         </Identity>
@@ -53,9 +52,7 @@ export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowPr
       <Row $gap={8}>
         <Fill $gap={2}>
           {note !== undefined && <AppText variant="caption">{note}</AppText>}
-          <AppText variant="caption" color="textSecondary">
-            {counts}
-          </AppText>
+          <Caption>{counts}</Caption>
         </Fill>
         <Icon name="chevron-right" size={16} color="textSecondary" />
       </Row>

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import type { AlertType, CashierStatsPage } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { PaddedCard } from '@/components/ui/Card';
 import { Column, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -35,9 +36,7 @@ export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactEle
           figure={totals && (formatAmounts(totals.amounts).join('\n') || NO_AMOUNT)}
         />
       </Cards>
-      <AppText variant="caption" color="textSecondary">
-        {t('patterns.method')}
-      </AppText>
+      <Caption>{t('patterns.method')}</Caption>
       <Row $gap={8}>
         <LegendSample>
           <RateBar rateRatio={2.5} isHighlighted={false} />
@@ -53,9 +52,7 @@ export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactEle
 function FigureCard({ label, figure }: { label: string; figure: string | undefined }): ReactElement {
   return (
     <GrowingCard $gap={2}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       {figure === undefined ? (
         <Skeleton>
           <SkeletonBlock $width={80} $height={TYPOGRAPHY.figure.lineHeight ?? 0} />

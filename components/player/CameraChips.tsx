@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Clip, ClipStatus } from '@/api/types';
+import type { Clip } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { IconName } from '@/constants/icons';
+import { CLIP_STATUS_ICONS } from '@/constants/icons';
 import { usePlayback } from '@/hooks/player/usePlayback';
-
-const STATUS_ICONS: Record<ClipStatus, IconName> = { ready: 'video', processing: 'loader', failed: 'video-off' };
 
 export function CameraChips({ clips }: { clips: Clip[] }): ReactElement {
   const currentClipId = usePlayback((playback) => playback.clip?.id);
@@ -18,7 +16,7 @@ export function CameraChips({ clips }: { clips: Clip[] }): ReactElement {
           key={clip.id}
           role="radio"
           label={clip.camera_label}
-          icon={STATUS_ICONS[clip.status]}
+          icon={CLIP_STATUS_ICONS[clip.status]}
           isSelected={clip.id === currentClipId}
           selectedStyle="tinted"
           onPress={() => selectClip(clip.id)}

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton, RoundTouchable } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
+import { PlayGlyph } from '@/components/ui/PlayGlyph';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -13,8 +14,6 @@ import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
 import type { PlayerSettings } from '@/hooks/player/usePlayerSettings';
 import { selectActiveMarker, selectIsPaused, selectIsVideoLoaded } from '@/store/playbackStore';
 import { findNextMarker, findPreviousMarker } from '@/utils/player/markers';
-
-import { PlayGlyph } from './PlayGlyph';
 
 const RATE_OPTIONS = [0.25, 0.5, 1, 2, 4].map((rate) => ({ value: rate, label: formatRate(rate) }));
 const PLAY_BUTTON_SIZE = { regular: 58, compact: 46 };

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { Alert } from '@/api/types';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Fill, Row } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -38,10 +38,10 @@ export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
   return (
     <Footer>
       {isAtEnd && (
-        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+        <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
           {t('player.endOfQueue')}
           {noVideoCount > 0 && ` · ${t('player.noVideoCount', { count: noVideoCount })}`}
-        </AppText>
+        </Caption>
       )}
       <Row $gap={8}>
         {alerts.length > 0 && <ReviewStatus alerts={alerts} />}

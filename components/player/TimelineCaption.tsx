@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent } from 'react-native';
 import styled from 'styled-components/native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Layout';
 import { TONES } from '@/constants/colors';
 import { MAX_FONT_SCALE } from '@/constants/theme';
@@ -38,11 +38,11 @@ export function TimelineCaption({ durationSeconds }: { durationSeconds: number }
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={handleAccessibilityAction}
     >
-      <Caption color="textSecondary">{offset}</Caption>
+      <Label>{offset}</Label>
       {eventKind && (
-        <Caption color={alertType ? TONES[alertType].text : 'textSecondary'}>{t(`player.events.${eventKind}`)}</Caption>
+        <Label color={alertType ? TONES[alertType].text : 'textSecondary'}>{t(`player.events.${eventKind}`)}</Label>
       )}
-      <Caption color="textSecondary">{duration}</Caption>
+      <Label>{duration}</Label>
     </Container>
   );
 }
@@ -51,6 +51,6 @@ const Container = styled(Row)`
   justify-content: space-between;
 `;
 
-const Caption = styled(AppText).attrs({ variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE.chrome })`
+const Label = styled(Caption).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE.chrome })`
   font-variant: tabular-nums;
 `;

@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import type { Transaction } from '@/api/types';
-import { EvidenceSheet } from '@/components/evidence/EvidenceSheet';
 import { SPACING } from '@/constants/theme';
 import { useAutomaticReview } from '@/hooks/player/useAutomaticReview';
 import { PlaybackContext } from '@/hooks/player/usePlayback';
@@ -30,6 +29,7 @@ interface TransactionPlayerProps {
   /** Mounts only the video, hidden and paused at its start offset. */
   isPreloading: boolean;
   isScreenVisible: boolean;
+  onCreateEvidence: () => void;
 }
 
 /** `VideoPane` has the same tree position in every layout, so rotating or ending a preload doesn't reload the video. */
@@ -40,14 +40,15 @@ export function TransactionPlayer({
   queue,
   isPreloading,
   isScreenVisible,
+  onCreateEvidence,
 }: TransactionPlayerProps): ReactElement {
   const { clips, alerts } = transaction;
   const { isLandscape, isCompact } = usePlayerLayout();
   const insets = useSafeAreaInsets();
   const store = useTransactionPlayback(transaction, initialClipId);
   useAutomaticReview(transaction, store);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const header = <PlayerHeader transaction={transaction} onCreateEvidence={() => setIsSheetVisible(true)} />;
+
+  const header = <PlayerHeader transaction={transaction} onCreateEvidence={onCreateEvidence} />;
 
   return (
     <PlaybackContext value={store}>
@@ -64,7 +65,7 @@ export function TransactionPlayer({
             transaction={transaction}
             settings={settings}
             isPreloading={isPreloading}
-            isScreenVisible={isScreenVisible && !isSheetVisible}
+            isScreenVisible={isScreenVisible}
           />
           {!isPreloading && clips.length > 0 && <Timeline />}
         </VideoColumn>
@@ -75,11 +76,6 @@ export function TransactionPlayer({
             {clips.length > 1 && !isCompact && <CameraChips clips={clips} />}
             <PlayerReceipt key={String(isLandscape)} transaction={transaction} />
             <QueueFooter alerts={alerts} queue={queue} />
-            <EvidenceSheet
-              transaction={transaction}
-              isVisible={isSheetVisible}
-              onClose={() => setIsSheetVisible(false)}
-            />
           </ReceiptColumn>
         )}
       </Layer>

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import type { Alert, Clip, Transaction } from '@/api/types';
 import { Row } from '@/components/ui/Layout';
+import { MediaLabel } from '@/components/ui/MediaLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { ALERT_TYPE_ICONS } from '@/constants/alertTypes';
 import { SIZE } from '@/constants/theme';
@@ -14,8 +15,6 @@ import { selectIsVideoLoaded, type PlaybackState } from '@/store/playbackStore';
 import { formatAmount } from '@/utils/money';
 import { getClipTime } from '@/utils/player/clips';
 import { formatInZone } from '@/utils/storeTime';
-
-import { MediaLabel } from './MediaLabel';
 
 function selectClockText({ clip, playhead }: PlaybackState): string | undefined {
   if (!clip) return undefined;

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Layout';
 import { Spinner } from '@/components/ui/Spinner';
@@ -28,9 +29,9 @@ export function VideoStatus({ status, onRetry }: VideoStatusProps): ReactElement
       <AppText variant="subtitle" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
         {t(`player.status.${status}.title`)}
       </AppText>
-      <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+      <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
         {t(`player.status.${status}.help`)}
-      </AppText>
+      </Caption>
       {onRetry && (
         <Button
           maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}

@@ -4,7 +4,7 @@ import { useMemo, useRef, type ReactElement } from 'react';
 
 import { flattenPages } from '@/api/pagination';
 import type { Review } from '@/api/types';
-import { DayList } from '@/components/feed/DayList';
+import { DayList } from '@/components/ui/DayList';
 import { useReviewLog } from '@/hooks/reviewLog/useReviewLog';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import type { DayListEntry } from '@/utils/feed/groupByDay';

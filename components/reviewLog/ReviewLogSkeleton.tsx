@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DaySkeleton } from '@/components/feed/DaySkeleton';
 import { PaddedCard } from '@/components/ui/Card';
+import { DaySkeleton } from '@/components/ui/DaySkeleton';
 import { Fill, Row } from '@/components/ui/Layout';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';

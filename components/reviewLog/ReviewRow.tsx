@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import type { Review } from '@/api/types';
-import type { DayPosition } from '@/components/feed/DayList';
-import { RowLine } from '@/components/feed/RowLine';
 import { AlertTypeBadge } from '@/components/ui/AlertTypeBadge';
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { Caption } from '@/components/ui/Caption';
 import { CardSegment } from '@/components/ui/Card';
+import type { DayPosition } from '@/components/ui/DayList';
 import { Fill } from '@/components/ui/Layout';
+import { RowLine } from '@/components/ui/RowLine';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RootNavigation } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
@@ -56,9 +56,7 @@ export const ReviewRow = memo(function ReviewRow({
             <AlertTypeBadge type={review.alert_type} />
           </RowLine>
           <RowLine variant="caption" color="textSecondary" text={review.store_name} isStacked={isLargeText}>
-            <AppText variant="caption" color="textSecondary">
-              {isOnHeadingDate ? time : `${formatStoreDate(reviewedAt, zone)}, ${time}`}
-            </AppText>
+            <Caption>{isOnHeadingDate ? time : `${formatStoreDate(reviewedAt, zone)}, ${time}`}</Caption>
           </RowLine>
         </Fill>
       </Container>

@@ -5,14 +5,15 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
+import { IconRow } from '@/components/ui/IconRow';
 import { Divider, Fill, Row } from '@/components/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPhoneNumber } from '@/utils/phoneNumber';
 
-import { SettingsRow } from './SettingsRow';
 import { StoresRow } from './StoresRow';
 
 export function ProfileCard(): ReactElement {
@@ -23,9 +24,9 @@ export function ProfileCard(): ReactElement {
   if (!account) {
     return (
       <Card>
-        <SettingsRow icon="user" tone="neutral" title={t('settings.profileUnavailable')}>
+        <IconRow icon="user" tone="neutral" title={t('settings.profileUnavailable')}>
           <Button isCompact variant="link" label={t('common.retry')} onPress={refetch} />
-        </SettingsRow>
+        </IconRow>
       </Card>
     );
   }
@@ -37,12 +38,8 @@ export function ProfileCard(): ReactElement {
         <Avatar isLarge name={user.display_name} />
         <Fill $gap={1}>
           <AppText variant="header">{user.display_name}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatPhoneNumber(user.phone)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t(`settings.roles.${user.role}`, { organization: organization.name })}
-          </AppText>
+          <Caption>{formatPhoneNumber(user.phone)}</Caption>
+          <Caption>{t(`settings.roles.${user.role}`, { organization: organization.name })}</Caption>
         </Fill>
       </Identity>
       <Divider />

@@ -17,10 +17,6 @@ export function SignOutButton({ variant }: { variant: 'destructive' | 'link' }):
     (state) => state.reviews.filter((review) => review.userId === userId).length,
   );
   const [isConfirming, setIsConfirming] = useState(false);
-  const warning =
-    reviewCount === 1
-      ? t('settings.signOut.singlePendingReview')
-      : t('settings.signOut.multiplePendingReviews', { reviewCount });
 
   return (
     <>
@@ -34,7 +30,7 @@ export function SignOutButton({ variant }: { variant: 'destructive' | 'link' }):
         isVisible={isConfirming}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.message')}
-        error={reviewCount > 0 ? warning : undefined}
+        error={reviewCount > 0 ? t('settings.signOut.pendingReviews', { count: reviewCount }) : undefined}
         confirmLabel={t('settings.signOut.action')}
         confirmIcon="log-out"
         onConfirm={() => signOut(services)}

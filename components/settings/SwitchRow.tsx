@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
+import { IconRow, type IconRowProps } from '@/components/ui/IconRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SHADOW } from '@/constants/theme';
-
-import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
 const THUMB_SIZE = 25;
 const THUMB_TRAVEL = 19;
 const TRACK_PADDING = 2;
 const TRANSITION_DURATION_MS = 160;
 
-interface SwitchRowProps extends SettingsRowProps {
+interface SwitchRowProps extends IconRowProps {
   isOn: boolean;
   isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
@@ -33,13 +32,13 @@ export function SwitchRow({ isOn, isDisabled = false, onChange, tone, ...rowProp
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
     >
-      <SettingsRow tone={isDisabled ? 'neutral' : tone} {...rowProps}>
+      <IconRow tone={isDisabled ? 'neutral' : tone} {...rowProps}>
         <Track $isOn={isOn} $isDisabled={isDisabled}>
           <Animated.View style={thumbStyle}>
             <Thumb style={SHADOW.raised} />
           </Animated.View>
         </Track>
-      </SettingsRow>
+      </IconRow>
     </Touchable>
   );
 }

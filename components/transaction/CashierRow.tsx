@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import type { Transaction } from '@/api/types';
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import { Fill, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
 
@@ -26,14 +26,7 @@ export function CashierRow({ transaction, caption, onPress }: CashierRowProps): 
       ) : (
         <Avatar name={transaction.cashier_name} fill="surface" />
       )}
-      <Fill>
-        <AppText variant="label">{title}</AppText>
-        {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-      </Fill>
+      <RowText title={title} caption={caption} />
       {onPress && <Icon name="chevron-right" />}
     </Container>
   );

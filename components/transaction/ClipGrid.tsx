@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import type { Clip } from '@/api/types';
-import { MediaLabel } from '@/components/player/MediaLabel';
-import { PlayGlyph } from '@/components/player/PlayGlyph';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
 import { Column, Row, WrappingRow } from '@/components/ui/Layout';
+import { MediaLabel } from '@/components/ui/MediaLabel';
 import { Notice } from '@/components/ui/Notice';
+import { PlayGlyph } from '@/components/ui/PlayGlyph';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';

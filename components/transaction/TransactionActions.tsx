@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Transaction } from '@/api/types';
 import { EvidenceSheet } from '@/components/evidence/EvidenceSheet';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { WrappingRow } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { MAX_FONT_SCALE } from '@/constants/theme';
@@ -29,9 +29,9 @@ export function TransactionActions({ transaction, onWatchClip }: TransactionActi
     <>
       <ScreenFooter>
         {disabledReason !== null && (
-          <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+          <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
             {disabledReason}
-          </AppText>
+          </Caption>
         )}
         <WrappingRow $gap={8}>
           <Button

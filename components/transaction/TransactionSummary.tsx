@@ -4,13 +4,14 @@ import styled from 'styled-components/native';
 import type { Alert, Transaction } from '@/api/types';
 import { CashierContextLine } from '@/components/patterns/CashierContextLine';
 import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { Column, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { formatAmount } from '@/utils/money';
 import { formatStoreDateTime } from '@/utils/storeTime';
 
-import { AlertList } from './AlertList';
 import { CashierRow } from './CashierRow';
+import { TransactionAlerts } from './TransactionAlerts';
 
 interface TransactionSummaryProps {
   transaction: Transaction;
@@ -24,9 +25,7 @@ export function TransactionSummary({ transaction, focusedAlert }: TransactionSum
         <Heading>
           <StoreColumn $gap={2}>
             <AppText variant="subtitle">{transaction.store_name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {formatStoreDateTime(transaction.started_at, transaction.started_at_zone)}
-            </AppText>
+            <Caption>{formatStoreDateTime(transaction.started_at, transaction.started_at_zone)}</Caption>
           </StoreColumn>
           <ShrinkingText variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {formatAmount(transaction.total_cents, transaction.currency)}
@@ -42,7 +41,7 @@ export function TransactionSummary({ transaction, focusedAlert }: TransactionSum
           />
         )}
       </Panel>
-      {transaction.alerts.length > 0 && <AlertList transaction={transaction} focusedAlert={focusedAlert} />}
+      {transaction.alerts.length > 0 && <TransactionAlerts transaction={transaction} focusedAlert={focusedAlert} />}
     </Column>
   );
 }

@@ -5,19 +5,12 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { ClipStatus } from '@/api/types';
-import type { IconName } from '@/constants/icons';
+import { CLIP_STATUS_ICONS } from '@/constants/icons';
 import { RADIUS } from '@/constants/theme';
 import { useThumbnailUrl } from '@/hooks/useThumbnailUrl';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-const STATUS_ICONS = {
-  ready: 'video',
-  processing: 'loader',
-  failed: 'video-off',
-  missing: 'video-off',
-} satisfies Record<string, IconName>;
 
 interface ClipThumbnailProps extends PropsWithChildren {
   clipId?: string;
@@ -34,7 +27,7 @@ export function ClipThumbnail({ clipId, status, thumbnailUrl, style, children }:
   const displayedStatus = status ?? 'missing';
   return (
     <Frame style={style}>
-      <Icon name={STATUS_ICONS[displayedStatus]} color="textSecondary" />
+      <Icon name={CLIP_STATUS_ICONS[displayedStatus]} color="textSecondary" />
       {displayedStatus !== 'ready' && (
         <AppText variant="footnote" color="textSecondary" align="center" allowFontScaling={false}>
           {t(`common.clip.${displayedStatus}`)}

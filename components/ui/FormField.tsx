@@ -1,6 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Column, Fill, Row } from './Layout';
 
 interface FormFieldProps extends PropsWithChildren {
@@ -11,21 +14,18 @@ interface FormFieldProps extends PropsWithChildren {
 }
 
 export function FormField({ label, hint, error, children }: FormFieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <Column $gap={8}>
       <Row $gap={8}>
         <Fill>
           <AppText variant="label">{label}</AppText>
         </Fill>
-        {hint !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
+        {hint !== undefined && <Caption>{hint}</Caption>}
       </Row>
       {children}
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="control" color="errorText">
+        <AppText role="alert" variant="control" color="errorText">
           {error}
         </AppText>
       )}

@@ -1,10 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { TONES, type Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,9 +19,7 @@ interface NoticeProps extends PropsWithChildren {
 /** A tinted message, with an optional action as its child. An error is announced to screen readers. */
 export function Notice({ message, tone, icon = 'alert-circle', children }: NoticeProps): ReactElement {
   const isError = tone === 'error';
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <Container role={isError ? 'alert' : undefined} $gap={10} $tone={tone}>

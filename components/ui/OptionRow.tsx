@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { RADIUS, SIZE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Fill } from './Layout';
+import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 interface SelectionMarkProps {
@@ -30,34 +29,18 @@ export function SelectionMark({ role, isSelected }: SelectionMarkProps): ReactEl
 /** One choice in a picker's list. */
 export function OptionRow({ role, isSelected, title, caption, onPress }: OptionRowProps): ReactElement {
   return (
-    <Container
+    <Touchable
       accessibilityRole={role}
       aria-label={caption ? `${title}, ${caption}` : title}
       aria-checked={isSelected}
       onPress={() => onPress()}
     >
-      <Fill $gap={2}>
-        <AppText variant="label">{title}</AppText>
-        {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-      </Fill>
-      <SelectionMark role={role} isSelected={isSelected} />
-    </Container>
+      <ListRow title={title} caption={caption}>
+        <SelectionMark role={role} isSelected={isSelected} />
+      </ListRow>
+    </Touchable>
   );
 }
-
-const Container = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: ${SIZE.control}px;
-  padding: 10px 2px;
-  border-bottom-width: 1px;
-  border-color: ${({ theme }) => theme.colors.borderSubtle};
-`;
 
 const Mark = styled.View<{ $isRound: boolean; $isSelected: boolean }>`
   align-items: center;

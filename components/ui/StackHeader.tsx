@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 
@@ -32,15 +33,9 @@ export function StackHeader({ title, subtitle, children }: StackHeaderProps): Re
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
-          >
+          <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
             {subtitle}
-          </AppText>
+          </Caption>
         )}
       </Fill>
       <TrailingSlot>{children}</TrailingSlot>

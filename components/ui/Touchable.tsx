@@ -3,7 +3,7 @@ import { TouchableOpacity, type TouchableOpacityProps } from 'react-native';
 
 const PRESSED_OPACITY = 0.6;
 
-export interface TouchableProps extends TouchableOpacityProps {
+interface TouchableProps extends TouchableOpacityProps {
   'aria-label': string;
 }
 

@@ -10,10 +10,12 @@ export const common = {
   noMatchesHelp: 'Check the spelling, or try fewer letters.',
   noCashier: 'No cashier',
   noAccess: 'You no longer have access to this store.',
+  noStores: { title: 'No stores assigned', help: 'Ask your administrator to add you to a store.' },
   transactionDeleted: 'The store system has deleted this transaction.',
   offlineBanner: 'You’re offline. Showing saved data.',
   tabs: { Feed: 'Feed', Evidence: 'Evidence', ReviewLog: 'Review log', Settings: 'Settings' },
   alertTypes: { no_sale: 'No sale', void: 'Void', refund: 'Refund', price_override: 'Price override' },
+  alertStatus: { new: 'New', reviewed: 'Reviewed' },
   clip: { processing: 'Processing…', failed: 'Clip unavailable', missing: 'No video' },
   errors: {
     connectionTitle: 'No connection',

@@ -2,7 +2,6 @@ export const feed = {
   title: 'Alerts',
   cashierPatterns: 'Cashier patterns',
   views: { label: 'Alerts to show', all: 'All', toReview: 'To review' },
-  status: { new: 'New', reviewed: 'Reviewed' },
   newAlerts: '{{total}} new',
   showLatest: 'Show latest',
   empty: {
@@ -12,7 +11,6 @@ export const feed = {
     clear: 'Clear filters',
     showLast30Days: 'Show last 30 days',
   },
-  noStores: { title: 'No stores assigned', help: 'Ask your administrator to add you to a store.' },
   caughtUp: {
     title: 'All caught up',
     help: 'Nothing from the last 7 days is left to review.',

@@ -3,13 +3,10 @@ export const settings = {
   profileUnavailable: 'Couldn’t load your profile',
   stores: {
     title: 'Your stores',
-    none: 'No assigned stores',
-    noneHelp: 'Ask your administrator for access.',
-    single: '1 assigned store',
-    multiple: '{{storeCount}} assigned stores',
-    all: 'All {{storeCount}} stores',
-    search: 'Search by name or number',
-    code: 'Store {{code}}',
+    assigned_one: '1 assigned store',
+    assigned_other: '{{count, number}} assigned stores',
+    all_one: '1 store',
+    all_other: 'All {{count, number}} stores',
   },
   security: {
     title: 'Security',
@@ -30,8 +27,8 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'This removes saved alerts and receipts from this phone, and stops its notifications.',
-    singlePendingReview: '1 review hasn’t been sent and will be lost. Connect first to keep it.',
-    multiplePendingReviews: '{{reviewCount}} reviews haven’t been sent and will be lost. Connect first to keep them.',
+    pendingReviews_one: '1 review hasn’t been sent and will be lost. Connect first to keep it.',
+    pendingReviews_other: '{{count}} reviews haven’t been sent and will be lost. Connect first to keep them.',
   },
   version: 'Tillsight {{version}}',
 } as const;

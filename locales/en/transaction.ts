@@ -1,7 +1,6 @@
 export const transaction = {
   title: 'Transaction',
   receiptNumber: 'Receipt {{number}}',
-  alertStatus: { new: 'New', reviewed: 'Reviewed' },
   reviewedBy: 'Reviewed by {{name}} · {{date}}, {{time}}',
   clips: 'Clips',
   noClips: 'No camera has sent a clip for this transaction.',

@@ -5,15 +5,15 @@ import styled from 'styled-components/native';
 import type { Alert, Review, Transaction } from '@/api/types';
 import { SelectionBar } from '@/components/receipt/SelectionBar';
 import { AlertTypeBadge } from '@/components/ui/AlertTypeBadge';
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Column, Divider, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { formatAmount } from '@/utils/money';
 import { formatStoreDate, formatStoreTime } from '@/utils/storeTime';
 
-interface AlertListProps {
+interface TransactionAlertsProps {
   transaction: Transaction;
   focusedAlert: Alert | undefined;
 }
@@ -25,7 +25,7 @@ interface AlertItemProps {
 }
 
 /** Lists `focusedAlert` first, so that it is on screen however many alerts the transaction has. */
-export function AlertList({ transaction, focusedAlert }: AlertListProps): ReactElement {
+export function TransactionAlerts({ transaction, focusedAlert }: TransactionAlertsProps): ReactElement {
   const otherAlerts = transaction.alerts.filter((alert) => alert !== focusedAlert);
   const alerts = focusedAlert ? [focusedAlert, ...otherAlerts] : otherAlerts;
   return (
@@ -53,19 +53,19 @@ function AlertItem({ alert, reviews, isFocused }: AlertItemProps): ReactElement 
         <AlertTypeBadge type={alert.type} />
         <Amount variant="label">{formatAmount(alert.amount_cents, alert.currency)}</Amount>
         <Badge
-          label={t(`transaction.alertStatus.${alert.status}`)}
+          label={t(`common.alertStatus.${alert.status}`)}
           tone={isReviewed ? 'success' : 'primary'}
           icon={isReviewed ? 'check' : undefined}
         />
       </WrappingRow>
       {reviews.map(({ id, user_display_name, reviewed_at, reviewed_at_zone }) => (
-        <AppText key={id} variant="caption" color="textSecondary">
+        <Caption key={id}>
           {t('transaction.reviewedBy', {
             name: user_display_name,
             date: formatStoreDate(reviewed_at, reviewed_at_zone),
             time: formatStoreTime(reviewed_at, reviewed_at_zone),
           })}
-        </AppText>
+        </Caption>
       ))}
       {isFocused && <SelectionBar />}
     </Item>

@@ -1,11 +1,12 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 
-import { PagedList } from '@/components/ui/PagedList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useNow } from '@/hooks/feed/useNow';
 import { useStores } from '@/hooks/feed/useStores';
 import { getEarliestCurrentDate } from '@/utils/feed/dateRange';
 import { groupByDay, type DayListEntry } from '@/utils/feed/groupByDay';
+
+import { PagedList } from './PagedList';
+import { SectionLabel } from './SectionLabel';
 
 export interface DayPosition {
   headingDate: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row, ShrinkingText } from '@/components/ui/Layout';
 import type { IconName } from '@/constants/icons';
 import { MAX_FONT_SCALE } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Row, ShrinkingText } from './Layout';
 
 interface MediaLabelProps {
   text?: string;

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Column, Fill, Row } from '@/components/ui/Layout';
 import type { ColorName } from '@/constants/colors';
 import type { TextVariant } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Column, Fill, Row } from './Layout';
 
 interface RowLineProps extends PropsWithChildren {
   text: string;

@@ -2,17 +2,18 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
-import { Fill, Row } from '@/components/ui/Layout';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/theme';
 
+import { IconTile } from './IconTile';
+import { Row } from './Layout';
+import { RowText } from './RowText';
+
 /** Above this text size, the title needs the icon's width to keep its words whole. */
 const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
-export interface SettingsRowProps {
+export interface IconRowProps {
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -20,25 +21,12 @@ export interface SettingsRowProps {
 }
 
 /** One row of a card. Its child is the trailing control. */
-export function SettingsRow({
-  icon,
-  tone,
-  title,
-  caption,
-  children,
-}: PropsWithChildren<SettingsRowProps>): ReactElement {
+export function IconRow({ icon, tone, title, caption, children }: PropsWithChildren<IconRowProps>): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Container $gap={12}>
       {fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} size={34} />}
-      <Fill $gap={1}>
-        <AppText>{title}</AppText>
-        {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-      </Fill>
+      <RowText variant="body" title={title} caption={caption} />
       {children}
     </Container>
   );

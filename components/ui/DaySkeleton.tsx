@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 /** The skeleton of a `DayList`: a day heading above `children`. */
 export function DaySkeleton({ children }: PropsWithChildren): ReactElement {
