@@ -6,13 +6,22 @@ import { httpClient } from './httpClient';
 
 const PROBE_TIMEOUT_MS = 10_000;
 
+/**
+ * NetInfo emits Android's native result even with `useNativeReachability` off, and emits a probe's result only when it
+ * differs from the previous probe's. A native `false` would therefore stand although every probe succeeds.
+ */
+async function recordProbeResponse(response: Response): Promise<boolean> {
+  onlineManager.setOnline(response.ok);
+  return response.ok;
+}
+
 /** Makes `onlineManager` report whether the server at `apiBaseUrl` is reachable. */
 export function monitorConnectivity(apiBaseUrl: string): void {
   NetInfo.configure({
     // The default probe and Android's native check both test a Google host, which a store network may block.
     useNativeReachability: false,
     reachabilityUrl: `${apiBaseUrl}/healthz`,
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: recordProbeResponse,
     reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
   });
   onlineManager.setEventListener((setOnline) =>
@@ -22,9 +31,9 @@ export function monitorConnectivity(apiBaseUrl: string): void {
     }),
   );
 
-  // iOS reports no network changes to an app in the background.
+  // iOS reports no network changes to an app in the background. A lost connection shows up as a failed request.
   focusManager.subscribe((isFocused) => {
-    if (isFocused) void NetInfo.refresh();
+    if (isFocused && !onlineManager.isOnline()) void NetInfo.refresh();
   });
   httpClient.interceptors.response.use(undefined, (error: unknown) => {
     if (isConnectionError(error) && onlineManager.isOnline()) void NetInfo.refresh();
