@@ -124,6 +124,18 @@ it('adopts a lower cursor from refetch_required, as after a database restore', a
   expect(eventIds).toEqual([6]);
 });
 
+it('closes a connection whose message could not be handled', async () => {
+  const onPage = () => {
+    throw new Error('unexpected event');
+  };
+  subscribeToEvents({ token: 'token', afterEventId: 10, signal: controller.signal, onPage });
+
+  connections[0].sendMessage(buildEvent(11));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(connections.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+});
+
 it('makes no request after its signal aborts', async () => {
   subscribe(10);
 

@@ -63,5 +63,6 @@ export async function readEventStream({ token, afterEventId, signal, onPage }: E
   } finally {
     clearTimeout(heartbeatTimer);
     signal.removeEventListener('abort', closeConnection);
+    closeConnection();
   }
 }
