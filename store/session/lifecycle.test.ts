@@ -168,6 +168,27 @@ describe('an offline sign-out', () => {
   });
 });
 
+describe('a sign-out with a failing keystore', () => {
+  it('restores no session from a token that could not be deleted', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(services.secretStorage, 'removeItem').mockRejectedValueOnce(new Error('DeleteException'));
+
+    await signOut(services);
+    await relaunchApp();
+
+    expect(useSessionStore.getState().session).toBeNull();
+    expect(await readStorageText()).not.toContain(ALERT.id);
+  });
+
+  it('ends the session on the server when the earlier sign-outs cannot be read', async () => {
+    jest.spyOn(services.secretStorage, 'getItem').mockRejectedValueOnce(new Error('DecryptException'));
+
+    await signOut(services);
+
+    await waitFor(() => expect(listSignOutTokens()).toEqual(['Bearer token-1']));
+  });
+});
+
 it.each([
   [200, buildAccount()],
   [401, { code: 'unauthenticated' }],

@@ -32,9 +32,14 @@ function deactivateSession(endReason: SessionEndReason | null): void {
   queryClient.clear();
 }
 
+/** A failure must not stop the erasure that follows. The next launch discards a token that has no data owner. */
+async function deleteStoredSession({ secretStorage }: DeviceServices): Promise<void> {
+  await secretStorage.removeItem(SESSION_KEY).catch((error) => console.warn('Deleting the session failed.', error));
+}
+
 /** Resumes the stored session without contacting the server. The lock store must have been rehydrated. */
-export async function restoreSession({ secretStorage }: DeviceServices): Promise<void> {
-  const session: ActiveSession | null = JSON.parse((await secretStorage.getItem(SESSION_KEY)) ?? 'null');
+export async function restoreSession(services: DeviceServices): Promise<void> {
+  const session: ActiveSession | null = JSON.parse((await services.secretStorage.getItem(SESSION_KEY)) ?? 'null');
   if (!session) return;
 
   // The iOS keychain survives a reinstall and the lock setting doesn't, so a token alone must not open the app.
@@ -43,8 +48,8 @@ export async function restoreSession({ secretStorage }: DeviceServices): Promise
     await activateSession(session);
     dispatchLockEvent({ type: 'sessionRestored' });
   } else {
-    await secretStorage.removeItem(SESSION_KEY);
-    await enqueueSignOut(secretStorage, session.token);
+    await deleteStoredSession(services);
+    await enqueueSignOut(services.secretStorage, session.token);
   }
 }
 
@@ -62,7 +67,7 @@ export function startSession(services: DeviceServices, { token, user }: Session)
 export function endSession(services: DeviceServices, endReason: SessionEndReason): Promise<void> {
   deactivateSession(endReason);
   return enqueueTransition(async () => {
-    await services.secretStorage.removeItem(SESSION_KEY);
+    await deleteStoredSession(services);
     if (endReason === 'accountDisabled') await eraseUserData(services);
   });
 }
@@ -82,7 +87,7 @@ export async function signOut(services: DeviceServices): Promise<void> {
   removePendingReviews((review) => review.userId === session.userId);
   await enqueueTransition(async () => {
     // The token goes before the lock setting, so that an interrupted sign-out never leaves an unlocked session.
-    await services.secretStorage.removeItem(SESSION_KEY);
+    await deleteStoredSession(services);
     await Promise.all([enqueueSignOut(services.secretStorage, session.token), eraseUserData(services)]);
   });
 }

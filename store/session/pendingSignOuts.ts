@@ -8,7 +8,9 @@ const STORAGE_KEY = 'pending_sign_outs';
 const enqueueUpdate = createTaskQueue();
 
 async function readTokens(secretStorage: SecretStorage): Promise<string[]> {
-  return JSON.parse((await secretStorage.getItem(STORAGE_KEY)) ?? '[]');
+  // Android rejects every read of an item that its keystore can't decrypt, until the item is overwritten.
+  const json = await secretStorage.getItem(STORAGE_KEY).catch(() => null);
+  return JSON.parse(json ?? '[]');
 }
 
 function updateTokens(secretStorage: SecretStorage, update: (tokens: string[]) => string[]): Promise<void> {
