@@ -9,6 +9,7 @@ export function buildFakeServices() {
     apiBaseUrl: 'https://tillsight.test',
     appSwitcher: { hideSnapshot: mockAsync(), showSnapshot: mockAsync() },
     biometrics: { getLockMethod: mockAsync('faceId'), authenticate: mockAsync('success') },
+    orientation: { setOrientation: mockAsync() },
     push: {
       requestPermission: mockAsync(),
       hasPermission: mockAsync(true),
