@@ -123,7 +123,8 @@ export function startCachePersistence(): () => void {
     saveTimer = undefined;
   }
 
-  const unsubscribeCache = queryClient.getQueryCache().subscribe(({ type }) => {
+  const unsubscribeCache = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!(query.queryKey[0] in QUERY_LIMITS)) return;
     if (type === 'updated' || type === 'removed') saveTimer ??= setTimeout(flushChanges, SAVE_DELAY_MS);
   });
   // Timers stop in the background, where the system may end the process.
