@@ -27,10 +27,11 @@ export function dispatchLockEvent(event: LockEvent): void {
   useLockStore.setState((state) => reduceLockState(state, event));
 }
 
-/** True while the user can't see the screens: under the lock, in the background, or covered in the app switcher. */
-export function selectIsContentHidden({ isEnabled, isLocked, appStatus, promptStatus }: LockState): boolean {
-  const isInAppSwitcher = appStatus === 'inactive' && promptStatus !== 'open';
-  return isLocked || appStatus === 'background' || (isEnabled === true && isInAppSwitcher);
+/** True while the user can't see the screens: under the lock, in the background, or under the system's own UI. */
+export function selectIsContentHidden({ isLocked, appStatus, promptStatus }: LockState): boolean {
+  // iOS reports `inactive` under the app switcher, Notification Center and a call, and also under the app's own prompt.
+  const isUnderSystemUi = appStatus === 'inactive' && promptStatus !== 'open';
+  return isLocked || appStatus === 'background' || isUnderSystemUi;
 }
 
 /** Resolves as soon as the screens are visible. Native UI, such as a share sheet, would draw above the lock. */

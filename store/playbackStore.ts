@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Clip, JournalEvent } from '@/api/types';
 import { computeStartOffset, getClipTime, limitClipToFile } from '@/utils/player/clips';
 import { buildMarkers, computeMarkerOffset, findActiveMarker, type Marker } from '@/utils/player/markers';
-import { advancePlayhead, computeReviewProgress, type Playhead } from '@/utils/player/playhead';
+import { advancePlayhead, computeReviewProgress, NO_WATCH_TIME, type Playhead } from '@/utils/player/playhead';
 
 const END_TOLERANCE_SECONDS = 0.1;
 
@@ -72,14 +72,16 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
     return {
       selectedClipId: initialClipId,
       markers: [],
-      playhead: { offsetSeconds: 0, sampledAtMs: 0, playedSeconds: 0 },
+      playhead: { offsetSeconds: 0, sampledAtMs: 0, ...NO_WATCH_TIME },
       seekCount: 0,
       isPaused: false,
       isScrubbing: false,
 
       setSource(source) {
-        const { clip, fileDurationSeconds } = get();
-        applySource(source, source.clip.id === clip?.id ? fileDurationSeconds : undefined);
+        const { clip, fileDurationSeconds, playhead } = get();
+        const isSameClip = source.clip.id === clip?.id;
+        if (!isSameClip) set({ playhead: { ...playhead, clipPlayedSeconds: 0 } });
+        applySource(source, isSameClip ? fileDurationSeconds : undefined);
       },
       selectClip: (selectedClipId) => set({ selectedClipId }),
       setFileDuration(fileDurationSeconds) {
@@ -108,7 +110,7 @@ export function createPlaybackStore(initialClipId: string | undefined): Playback
         set({ isPaused: !isPaused });
       },
       setScrubbing: (isScrubbing) => set({ isScrubbing }),
-      resetWatchTime: () => set({ playhead: { ...get().playhead, playedSeconds: 0 } }),
+      resetWatchTime: () => set({ playhead: { ...get().playhead, ...NO_WATCH_TIME } }),
     };
   });
 }
@@ -118,7 +120,7 @@ export function selectActiveMarker({ markers, playhead, selectedEventId }: Playb
 }
 
 export function selectReviewProgress({ playhead, fileDurationSeconds }: PlaybackState): number {
-  return computeReviewProgress(playhead.playedSeconds, fileDurationSeconds);
+  return computeReviewProgress(playhead, fileDurationSeconds);
 }
 
 /** A seek to the end also stops playback, although the video player may not report that it has ended. */

@@ -8,6 +8,7 @@ export const videoPlayers = new Set<FakeVideoPlayer>();
 
 /** Behaves as expo-video's native player does, including iOS starting playback when the rate is set. */
 class FakeVideoPlayer {
+  audioMixingMode = 'doNotMix';
   currentTime = 0;
   duration = 0;
   muted = false;
@@ -51,8 +52,9 @@ class FakeVideoPlayer {
     return act(async () => void this.emitter.emit('statusChange', { status }));
   }
 
-  loadFile(durationSeconds: number) {
+  loadFile(durationSeconds: number, videoTrack = { isSupported: true }) {
     this.duration = durationSeconds;
+    act(() => void this.emitter.emit('sourceLoad', { availableVideoTracks: [videoTrack] }));
     return this.emitStatus('readyToPlay');
   }
 
@@ -67,8 +69,12 @@ class FakeVideoPlayer {
   }
 }
 
-export function useFakeVideoPlayer(url: string) {
-  const [player] = useState(() => new FakeVideoPlayer(url));
+export function useFakeVideoPlayer(url: string, setUpPlayer: (player: FakeVideoPlayer) => void) {
+  const [player] = useState(() => {
+    const newPlayer = new FakeVideoPlayer(url);
+    setUpPlayer(newPlayer);
+    return newPlayer;
+  });
   useEffect(() => {
     videoPlayers.add(player);
     return () => player.release();

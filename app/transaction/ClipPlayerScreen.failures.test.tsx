@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
@@ -58,6 +58,35 @@ it.each([
   expect(await screen.findByText('Clip unavailable')).toBeOnTheScreen();
   expect(screen.getByText('1 × Carton')).toBeOnTheScreen();
   expect(getPendingAlertIds()).toEqual([]);
+});
+
+describe('a file whose video track the phone does not support', () => {
+  async function loadUnsupportedFile() {
+    serveTransactions(buildVoidedSale());
+    renderRoute('ClipPlayer');
+    const player = await findVideoPlayer();
+    await player.loadFile(45, { isSupported: false });
+    return player;
+  }
+
+  it('shows "Clip unavailable" and records no review', async () => {
+    jest.useFakeTimers();
+    const player = await loadUnsupportedFile();
+
+    player.advanceTime(5);
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(screen.getByText('Clip unavailable')).toBeOnTheScreen();
+    expect(getPendingAlertIds()).toEqual([]);
+  });
+
+  it('plays if the phone renders a frame anyway', async () => {
+    const player = await loadUnsupportedFile();
+
+    fireEvent(screen.UNSAFE_getByProps({ player }), 'firstFrameRender');
+
+    expect(player.playing).toBe(true);
+  });
 });
 
 it('offers a retry when storage is unreachable', async () => {

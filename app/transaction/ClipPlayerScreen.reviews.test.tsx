@@ -63,8 +63,19 @@ it('reviews a clip under 5 s once it has played through', async () => {
   expect(getPendingAlertIds()).toEqual(['alert-1']);
 });
 
+it('does not count the time on another camera as playing a short clip through', async () => {
+  const clips = [buildClip(), buildClip({ id: 'clip-2', duration_s: 2 })];
+  (await playTransaction(buildVoidedSale({ clips }))).advanceTime(2);
+
+  pressButton(/^Switch camera/);
+  await loadVideo('clip-2', 2);
+
+  expect(getPendingAlertIds()).toEqual([]);
+});
+
 it.each([
   ['the lock', () => act(() => void useLockStore.setState({ isLocked: true }))],
+  ['Notification Center', () => act(() => void useLockStore.setState({ appStatus: 'inactive' }))],
   ['another screen', () => pressButton('Transaction details')],
   ['the evidence sheet', () => pressButton('Create evidence link')],
 ])('pauses and counts no time under %s', async (_, coverPlayer) => {

@@ -20,6 +20,10 @@ it('starts muted, 3 s before the flagged event', async () => {
   expect(screen.getByText('Jan 9 · 2:41:15 PM CST')).toBeOnTheScreen();
 });
 
+it('lets the audio of other apps continue while muted', async () => {
+  expect((await playTransaction()).audioMixingMode).toBe('auto');
+});
+
 it('seeks to the event of a tapped receipt line', async () => {
   const player = await playTransaction();
 

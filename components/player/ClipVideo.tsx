@@ -26,7 +26,7 @@ export function ClipVideo({ clipId, ...options }: ClipVideoProps): ReactElement 
 }
 
 function Video(options: ClipVideoOptions): ReactElement {
-  const { player, isBuffering } = useClipVideo(options);
+  const { player, isBuffering, handleFirstFrame } = useClipVideo(options);
   return (
     <>
       <ZoomView>
@@ -36,6 +36,7 @@ function Video(options: ClipVideoOptions): ReactElement {
           nativeControls={false}
           allowsVideoFrameAnalysis={false}
           playsInline
+          onFirstFrameRender={handleFirstFrame}
           // Android's default surface ignores transforms and opacity.
           surfaceType="textureView"
           style={styles.video}

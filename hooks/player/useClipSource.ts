@@ -17,7 +17,7 @@ interface ClipSource {
   signedAtMs: number;
   failure: ClipFailure | undefined;
   handleVideoError: () => Promise<void>;
-  handleVideoTimeout: () => void;
+  handleVideoTimeout: (cause: ClipFailure) => void;
   retry: () => void;
 }
 
@@ -59,7 +59,7 @@ export function useClipSource(clipId: string): ClipSource {
     signedAtMs,
     failure: query.isFetching ? undefined : failure,
     handleVideoError,
-    handleVideoTimeout: () => setVideoFailure({ signedAtMs, cause: 'unreachable' }),
+    handleVideoTimeout: (cause) => setVideoFailure({ signedAtMs, cause }),
     retry: () => void query.refetch(),
   };
 }

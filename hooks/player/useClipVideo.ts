@@ -5,10 +5,13 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { selectIsPaused } from '@/store/playbackStore';
 
+import type { ClipFailure } from './useClipSource';
+import { useFirstFrame } from './useFirstFrame';
 import { usePlayback, usePlaybackStore } from './usePlayback';
 
 export const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 const BUFFERING_TIMEOUT_MS = { online: 15_000, offline: 1500 };
+const FIRST_FRAME_TIMEOUT_MS = 5000;
 
 export interface ClipVideoOptions {
   url: string;
@@ -17,31 +20,34 @@ export interface ClipVideoOptions {
   rate: number;
   isMuted: boolean;
   onError: () => void;
-  onTimeout: () => void;
+  onTimeout: (cause: ClipFailure) => void;
 }
 
-type PlayerProperties = Pick<VideoPlayer, 'currentTime' | 'muted' | 'playbackRate' | 'timeUpdateEventInterval'>;
+interface ClipVideo {
+  player: VideoPlayer;
+  isBuffering: boolean;
+  handleFirstFrame: () => void;
+}
 
-function configurePlayer(player: VideoPlayer, properties: Partial<PlayerProperties>): void {
+function configurePlayer(player: VideoPlayer, properties: Partial<VideoPlayer>): void {
   Object.assign(player, properties);
 }
 
 /** Creates a video player for `url` that follows the playback store, and reports its position back to it. */
-export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout }: ClipVideoOptions): {
-  player: VideoPlayer;
-  isBuffering: boolean;
-} {
+export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout }: ClipVideoOptions): ClipVideo {
   const store = usePlaybackStore();
-  const player = useVideoPlayer(url);
+  // By default on iOS, even a muted clip stops the audio of other apps.
+  const player = useVideoPlayer(url, (newPlayer) => configurePlayer(newPlayer, { audioMixingMode: 'auto' }));
+  const { isFrameMissing, handleFirstFrame } = useFirstFrame(player);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isBufferEmpty, setIsBufferEmpty] = useState(true);
   const isPaused = usePlayback(selectIsPaused);
   const isScrubbing = usePlayback((playback) => playback.isScrubbing);
   const seekCount = usePlayback((playback) => playback.seekCount);
-  const isPlaying = isLoaded && isVisible && !isPaused && !isScrubbing;
+  const isPlaying = isLoaded && isVisible && !isPaused && !isScrubbing && !isFrameMissing;
   // iOS can report an empty buffer while paused, such as at the end of the file.
-  const isBuffering = isBufferEmpty && !(isLoaded && isPaused);
-  const timeoutMs = BUFFERING_TIMEOUT_MS[useIsOnline() ? 'online' : 'offline'];
+  const isBuffering = isFrameMissing || (isBufferEmpty && !(isLoaded && isPaused));
+  const bufferingTimeoutMs = BUFFERING_TIMEOUT_MS[useIsOnline() ? 'online' : 'offline'];
   const handleTimeout = useEffectEvent(onTimeout);
 
   function handleReady(): void {
@@ -89,9 +95,11 @@ export function useClipVideo({ url, isVisible, rate, isMuted, onError, onTimeout
 
   useEffect(() => {
     if (!isBuffering || !isVisible) return undefined;
-    const timer = setTimeout(() => handleTimeout(), timeoutMs);
+    const timer = isFrameMissing
+      ? setTimeout(() => handleTimeout('unplayable'), FIRST_FRAME_TIMEOUT_MS)
+      : setTimeout(() => handleTimeout('unreachable'), bufferingTimeoutMs);
     return () => clearTimeout(timer);
-  }, [isBuffering, isVisible, timeoutMs]);
+  }, [isBuffering, isFrameMissing, isVisible, bufferingTimeoutMs]);
 
-  return { player, isBuffering };
+  return { player, isBuffering, handleFirstFrame };
 }
