@@ -1,7 +1,7 @@
 import { buildAlert, buildTransaction, TRANSACTION_ID } from '@/testing/builders';
 import { DEFAULT_FILTERS, type FeedFilters } from '@/utils/feed/filters';
 
-import { markAlertsReviewed } from './alertCache';
+import { applyOwnReview } from './alertCache';
 import { alertKeys } from './alerts';
 import { queryClient } from './queryClient';
 import { transactionKeys } from './transactions';
@@ -18,16 +18,15 @@ function cacheCount(filters: Partial<FeedFilters>) {
 }
 
 it('marks the alert in its cached transaction', () => {
-  markAlertsReviewed([alert.id]);
+  applyOwnReview([alert]);
 
   expect(queryClient.getQueryData(transactionKey)).toMatchObject({ alerts: [{ status: 'reviewed' }] });
 });
 
-it('subtracts an alert from the count once, however often it is reviewed', () => {
+it('subtracts only the alerts that were new from the count', () => {
   const queryKey = cacheCount({});
 
-  markAlertsReviewed([alert.id]);
-  markAlertsReviewed([alert.id]);
+  applyOwnReview([alert, { ...alert, id: 'reviewed-by-colleague', status: 'reviewed' }]);
 
   expect(queryClient.getQueryData(queryKey)).toMatchObject({ count: 2 });
 });
@@ -35,7 +34,7 @@ it('subtracts an alert from the count once, however often it is reviewed', () =>
 it('leaves a count whose filters exclude the alert', () => {
   const queryKey = cacheCount({ types: ['refund'] });
 
-  markAlertsReviewed([alert.id]);
+  applyOwnReview([alert]);
 
   expect(queryClient.getQueryData(queryKey)).toMatchObject({ count: 3 });
 });

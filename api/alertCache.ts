@@ -4,7 +4,7 @@ import { matchesFilters, toFilterParams, type FeedFilters } from '@/utils/feed/f
 
 import { accountKey } from './account';
 import { alertKeys } from './alerts';
-import { flattenPages } from './pagination';
+import { flattenPages, mapPageItems } from './pagination';
 import { queryClient } from './queryClient';
 import { reviewKeys } from './reviews';
 import { transactionKeys } from './transactions';
@@ -12,8 +12,12 @@ import type { Account, Alert, AlertCount, AlertPage, Transaction } from './types
 
 type Feed = InfiniteData<AlertPage>;
 
-function mapPages(feed: Feed, mapItems: (alerts: Alert[]) => Alert[]): Feed {
-  return { ...feed, pages: feed.pages.map((page) => ({ ...page, items: mapItems(page.items) })) };
+/** Changed fields, by alert id. */
+type AlertPatches = Map<string, Partial<Alert>>;
+
+/** An alert without a patch keeps its identity, so its row doesn't re-render. */
+function patchAlerts(alerts: Alert[], patches: AlertPatches): Alert[] {
+  return alerts.map((alert) => (patches.has(alert.id) ? { ...alert, ...patches.get(alert.id) } : alert));
 }
 
 /** Returns the rows of every cached feed. */
@@ -21,14 +25,10 @@ export function listCachedAlerts(): Alert[] {
   return queryClient.getQueriesData<Feed>({ queryKey: alertKeys.feeds }).flatMap(([, feed]) => flattenPages(feed));
 }
 
-/** Merges each patch into the row with its id, in every cached feed. Other rows keep their identity. */
-export function patchFeedRows(patchesByAlertId: Map<string, Partial<Alert>>): void {
-  function patchAlert(alert: Alert): Alert {
-    return patchesByAlertId.has(alert.id) ? { ...alert, ...patchesByAlertId.get(alert.id) } : alert;
-  }
+export function patchFeedRows(patches: AlertPatches): void {
   function patchFeed(feed: Feed | undefined): Feed | undefined {
-    if (!feed || !flattenPages(feed).some((alert) => patchesByAlertId.has(alert.id))) return undefined;
-    return mapPages(feed, (alerts) => alerts.map(patchAlert));
+    if (!flattenPages(feed).some((alert) => patches.has(alert.id))) return undefined;
+    return mapPageItems(feed, (alerts) => patchAlerts(alerts, patches));
   }
 
   for (const query of queryClient.getQueryCache().findAll({ queryKey: alertKeys.feeds })) {
@@ -39,14 +39,10 @@ export function patchFeedRows(patchesByAlertId: Map<string, Partial<Alert>>): vo
   }
 }
 
-export function markFeedRowsReviewed(alertIds: string[]): void {
-  patchFeedRows(new Map(alertIds.map((alertId) => [alertId, { status: 'reviewed' }])));
-}
-
 export function removeReviewedRows(filters: FeedFilters): void {
   queryClient.setQueryData<Feed>(
     alertKeys.feed(filters),
-    (feed) => feed && mapPages(feed, (alerts) => alerts.filter((alert) => alert.status === 'new')),
+    (feed) => mapPageItems(feed, (alerts) => alerts.filter((alert) => alert.status === 'new')),
   );
 }
 
@@ -61,20 +57,20 @@ function subtractFromCounts(reviewedAlerts: Alert[]): void {
   }
 }
 
-/** Applies the user's own review to the cached feeds, transactions and counts, before the server has recorded it. */
+/** Marks `alertIds` reviewed in the cached feeds and transactions. */
 export function markAlertsReviewed(alertIds: string[]): void {
-  markFeedRowsReviewed(alertIds);
-  for (const [queryKey, transaction] of queryClient.getQueriesData<Transaction>({ queryKey: transactionKeys.all })) {
-    const changedAlerts = transaction?.alerts.filter((alert) => alert.status === 'new' && alertIds.includes(alert.id));
-    if (!transaction || !changedAlerts?.length) continue;
-    queryClient.setQueryData<Transaction>(queryKey, {
-      ...transaction,
-      alerts: transaction.alerts.map((alert) =>
-        changedAlerts.includes(alert) ? { ...alert, status: 'reviewed' } : alert,
-      ),
-    });
-    subtractFromCounts(changedAlerts);
-  }
+  const patches: AlertPatches = new Map(alertIds.map((alertId) => [alertId, { status: 'reviewed' }]));
+  patchFeedRows(patches);
+  queryClient.setQueriesData<Transaction>({ queryKey: transactionKeys.all }, (transaction) => {
+    if (!transaction?.alerts.some((alert) => alert.status === 'new' && patches.has(alert.id))) return undefined;
+    return { ...transaction, alerts: patchAlerts(transaction.alerts, patches) };
+  });
+}
+
+/** Applies the user's own review of `alerts` to the cache and its counts, before the server has recorded it. */
+export function applyOwnReview(alerts: Alert[]): void {
+  markAlertsReviewed(alerts.map((alert) => alert.id));
+  subtractFromCounts(alerts);
 }
 
 /** Refetches what a recorded review of `transactionId` changes, except the feeds, whose rows must not move. */

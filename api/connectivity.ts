@@ -50,3 +50,22 @@ export function subscribeToResume(listener: () => void): () => void {
     unsubscribeFocus();
   };
 }
+
+/** Calls `start` whenever the app becomes foreground and online, with a signal that aborts when it no longer is. */
+export function runWhileActive(start: (signal: AbortSignal) => void): () => void {
+  let controller = new AbortController();
+  function restart(): void {
+    controller.abort();
+    controller = new AbortController();
+    if (focusManager.isFocused() && onlineManager.isOnline()) start(controller.signal);
+  }
+
+  restart();
+  const unsubscribeFromFocus = focusManager.subscribe(restart);
+  const unsubscribeFromNetwork = onlineManager.subscribe(restart);
+  return () => {
+    unsubscribeFromFocus();
+    unsubscribeFromNetwork();
+    controller.abort();
+  };
+}

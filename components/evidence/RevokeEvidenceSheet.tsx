@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode, isConnectionError } from '@/api/errors';
 import type { EvidencePackage } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useRevokeEvidence } from '@/hooks/evidence/useEvidencePackages';
+import { useRevokeEvidence } from '@/hooks/evidence/useRevokeEvidence';
 import { showToast } from '@/store/toastStore';
 
 interface RevokeEvidenceSheetProps {

@@ -3,8 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { alertKeys } from '@/api/alerts';
 import { queryClient } from '@/api/queryClient';
+import { transactionKeys } from '@/api/transactions';
 import { LONG_BACKGROUND_MS } from '@/hooks/feed/useFeedCatchUp';
 import { setFilters } from '@/store/filterStore';
+import { buildTransaction } from '@/testing/builders';
 import { mockApi } from '@/testing/mockApi';
 import { buildEvent } from '@/testing/mockEventStream';
 import {
@@ -197,6 +199,16 @@ it('keeps a tick that arrives while the next page loads', async () => {
   await screen.findByText('Older');
 
   expect(screen.getByLabelText(/Listed.*Reviewed$/)).toBeOnTheScreen();
+});
+
+it("applies a colleague's review to the receipt that is cached for offline use", async () => {
+  const queryKey = transactionKeys.byId(listedAlert.transaction_id);
+  queryClient.setQueryData(queryKey, buildTransaction({ alerts: [listedAlert] }));
+  const { sendMessage } = await renderLoadedFeed();
+
+  await sendMessage(buildEvent(11, 'alert_reviewed', { ...listedAlert, status: 'reviewed' }));
+
+  expect(queryClient.getQueryData(queryKey)).toMatchObject({ alerts: [{ status: 'reviewed' }] });
 });
 
 it('caps the "To review" count at 999+', async () => {

@@ -1,7 +1,7 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { markFeedRowsReviewed } from '@/api/alertCache';
+import { markAlertsReviewed } from '@/api/alertCache';
+import { runWhileActive } from '@/api/connectivity';
 import { createEventRefetcher } from '@/api/eventRefetcher';
 import { subscribeToEvents } from '@/api/eventSubscription';
 import type { AlertPage, StreamEventPage } from '@/api/types';
@@ -10,25 +10,6 @@ import { useSessionStore } from '@/store/sessionStore';
 import { toFilterParams, type FeedFilters } from '@/utils/feed/filters';
 
 import { useStores } from './useStores';
-
-/** Calls `start` whenever the app becomes foreground and online, with a signal that aborts when it no longer is. */
-function runWhileActive(start: (signal: AbortSignal) => void): () => void {
-  let controller = new AbortController();
-  function restart(): void {
-    controller.abort();
-    controller = new AbortController();
-    if (focusManager.isFocused() && onlineManager.isOnline()) start(controller.signal);
-  }
-
-  restart();
-  const unsubscribeFromFocus = focusManager.subscribe(restart);
-  const unsubscribeFromNetwork = onlineManager.subscribe(restart);
-  return () => {
-    unsubscribeFromFocus();
-    unsubscribeFromNetwork();
-    controller.abort();
-  };
-}
 
 /**
  * Applies the events that follow `firstPage` to the "N new" count, the cached rows, the counts and the transactions.
@@ -42,7 +23,7 @@ export function useAlertStream(filters: FeedFilters, firstPage: AlertPage | unde
   const applyEvents = useEffectEvent((page: StreamEventPage) => {
     recordEvents(page, toFilterParams(filters, stores), firstPage?.items.map((alert) => alert.id) ?? []);
     const reviewedIds = page.items.flatMap(({ alert }) => (alert?.status === 'reviewed' ? [alert.id] : []));
-    if (reviewedIds.length > 0) markFeedRowsReviewed(reviewedIds);
+    if (reviewedIds.length > 0) markAlertsReviewed(reviewedIds);
   });
 
   useEffect(() => {

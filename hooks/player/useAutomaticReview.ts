@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { markAlertsReviewed } from '@/api/alertCache';
+import { applyOwnReview } from '@/api/alertCache';
 import type { Transaction } from '@/api/types';
 import { enqueueReviews } from '@/store/pendingReviewsStore';
 import { selectReviewProgress, type PlaybackStore } from '@/store/playbackStore';
@@ -18,12 +18,13 @@ export function useAutomaticReview(transaction: Transaction, store: PlaybackStor
     const userId = useSessionStore.getState().session?.userId;
     const ownReviews = transaction.reviews.filter((review) => review.user_id === userId);
     const reviewedAlertIds = [...ownReviews.map((review) => review.alert_id), ...enqueuedAlertIds.current];
-    const alertIds = transaction.alerts.map((alert) => alert.id).filter((id) => !reviewedAlertIds.includes(id));
-    if (alertIds.length === 0) return;
+    const alerts = transaction.alerts.filter((alert) => !reviewedAlertIds.includes(alert.id));
+    if (alerts.length === 0) return;
 
+    const alertIds = alerts.map((alert) => alert.id);
     enqueuedAlertIds.current.push(...alertIds);
     enqueueReviews(alertIds);
-    markAlertsReviewed(alertIds);
+    applyOwnReview(alerts);
     showToast(t('player.markedReviewed'));
     void impactAsync(ImpactFeedbackStyle.Light);
   });

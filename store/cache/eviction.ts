@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { accountKey } from '@/api/account';
 import { alertKeys } from '@/api/alerts';
 import { getErrorCode } from '@/api/errors';
+import { flattenPages, mapPageItems } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
 import type { Account, Alert } from '@/api/types';
 
@@ -15,9 +16,8 @@ interface StoreRecord {
 
 function removeListItems<Item>(queryKey: readonly string[], shouldRemove: (item: Item) => boolean): void {
   queryClient.setQueriesData<InfiniteData<{ items: Item[] }>>({ queryKey }, (list) => {
-    if (!list?.pages.some((page) => page.items.some(shouldRemove))) return undefined;
-    const pages = list.pages.map((page) => ({ ...page, items: page.items.filter((item) => !shouldRemove(item)) }));
-    return { ...list, pages };
+    if (!flattenPages(list).some(shouldRemove)) return undefined;
+    return mapPageItems(list, (items) => items.filter((item) => !shouldRemove(item)));
   });
 }
 
