@@ -5,6 +5,7 @@ import { runSql } from './support/database';
 import { createEvidence, EVIDENCE_TITLE } from './support/evidence';
 import { openAlert } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getVideo, watchClip } from './support/player';
 import { signIn } from './support/signIn';
 import { setClipStatus, writeTransaction } from './support/storePlatform';
 
@@ -34,7 +35,8 @@ test('a processing clip blocks evidence until it is ready', async ({ page, store
 
   await setClipStatus(clips[0].id, 'ready');
 
-  await expect(clipCard.locator('img')).toBeVisible({ timeout: 10_000 });
+  await expect(clipCard.locator('img').first()).not.toHaveJSProperty('naturalWidth', 0, { timeout: 10_000 });
+  await expect(clipCard).not.toContainText('Processing…');
   await expect(createButton).toBeEnabled();
 });
 
@@ -60,6 +62,24 @@ test('a link shows the receipt and clip until it is revoked in the app', async (
   await recipientPage.reload();
 
   await expect(recipientPage.getByRole('heading')).toHaveText('This link is no longer available.');
+});
+
+test('the player creates a link, and pauses its clip until the sheet closes', async ({ page, store, user }) => {
+  const transaction = await writeTransaction(store);
+  await signIn(page, user);
+  await openAlert(page);
+  await watchClip(page);
+
+  await submitEvidenceForm(page);
+
+  await expect(getLinkText(page)).toBeVisible();
+  await expect(getVideo(page)).toHaveJSProperty('paused', true);
+  const packageQuery = `SELECT transaction_id FROM evidence_packages WHERE created_by = '${user.id}'`;
+  expect(await runSql(packageQuery)).toBe(transaction.id);
+
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(getVideo(page)).toHaveJSProperty('paused', false);
 });
 
 test('a retry after a lost response creates one package', async ({ page, store, user }) => {

@@ -1,3 +1,4 @@
+import { createEvidence } from './support/evidence';
 import { getAlertRows, openAlert } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { answerPrompt, backgroundApp, getLockScreen, getSystemDialog, setLockMethod } from './support/phone';
@@ -73,9 +74,14 @@ test.describe('with the lock on', () => {
     }
   });
 
-  test('the lock hides the sheets of the tabs', async ({ page }) => {
+  test('the lock hides the sheets of the tabs', async ({ page, request, store, user }) => {
+    await createEvidence(request, user, await writeTransaction(store));
+
     for (const [tab, button] of [
       ['Feed', 'Filters'],
+      ['Feed', 'Last 7 days'],
+      ['Evidence', 'Revoke'],
+      ['Review log', 'Dates'],
       ['Settings', '1 assigned store'],
       ['Settings', 'Sign out'],
     ]) {

@@ -19,6 +19,10 @@ function buildSales(saleCount) {
 test('watching for 5 s marks the alert reviewed and adds one entry to the log', async ({ page, store, user }) => {
   await writeTransaction(store);
   await signIn(page, user);
+  await page.getByRole('tab', { name: 'Review log' }).click();
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await expect(page.getByText('You haven’t reviewed any alerts yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Feed' }).click();
   await openAlert(page);
   await expect(page.getByTestId('transaction-alert')).toContainText('New');
 
@@ -30,8 +34,7 @@ test('watching for 5 s marks the alert reviewed and adds one entry to the log', 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(getAlertRows(page)).toHaveAccessibleName(/, Reviewed$/);
   await page.getByRole('tab', { name: 'Review log' }).click();
-  await page.getByRole('radio', { name: 'Mine' }).click();
-  await expect(page.getByTestId('review-row')).toHaveCount(1);
+  await expect(page.getByTestId('review-row')).toHaveAccessibleName(/^Morgan Lee, Void, Lakeview #114, .*M C[SD]T$/);
 });
 
 test('five transactions take one tap between each, and one Back returns to the feed', async ({ page, store, user }) => {
