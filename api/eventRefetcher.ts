@@ -1,4 +1,4 @@
-import { waitForDelay } from '@/utils/feed/waitForDelay';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 import { listCachedAlerts, patchFeedRows } from './alertCache';
 import { alertKeys } from './alerts';

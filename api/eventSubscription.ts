@@ -1,4 +1,4 @@
-import { waitForDelay } from '@/utils/feed/waitForDelay';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 import { fetchEventPage, readEventStream, type EventStreamOptions } from './events';
 import type { StreamEventPage } from './types';

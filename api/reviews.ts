@@ -1,4 +1,4 @@
-import { getDateBounds, type DateRange } from '@/utils/feed/dateRange';
+import { getDateBounds, type DateRange } from '@/utils/dateRange';
 
 import { httpClient } from './httpClient';
 import { loadStores } from './stores';

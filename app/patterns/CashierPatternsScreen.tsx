@@ -12,7 +12,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StateView } from '@/components/ui/StateView';
-import { useStores } from '@/hooks/feed/useStores';
+import { useStores } from '@/hooks/useStores';
 import { MAX_SELECTED_STORE_COUNT } from '@/utils/feed/filters';
 
 export function CashierPatternsScreen(): ReactElement {

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/theme';
-import { formatDateRange, type DateRange } from '@/utils/feed/dateRange';
+import { formatDateRange, type DateRange } from '@/utils/dateRange';
 import { FEED_DATE_PRESETS } from '@/utils/feed/filters';
 
 const SCOPES: ReviewScope[] = ['mine', 'team'];

@@ -8,7 +8,7 @@ import { SelectionMark } from '@/components/ui/OptionRow';
 import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
-import { formatOffset } from '@/utils/player/formatOffset';
+import { formatOffset } from '@/utils/formatOffset';
 import { formatStoreTime } from '@/utils/storeTime';
 
 interface EvidenceClipOptionProps {

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCreateEvidence } from '@/hooks/evidence/useCreateEvidence';
-import { useEvidenceDisabledReason } from '@/hooks/useEvidenceDisabledReason';
+import { useEvidenceDisabledReason } from '@/hooks/evidence/useEvidenceDisabledReason';
 import { getEvidenceDraft } from '@/store/evidenceDraftStore';
 import { findDraftErrors } from '@/utils/evidenceDraft';
 

@@ -11,11 +11,11 @@ import { Fill } from '@/components/ui/Layout';
 import { reloadFeed, useAlertFeed } from '@/hooks/feed/useAlertFeed';
 import { useAlertStream } from '@/hooks/feed/useAlertStream';
 import { useFeedCatchUp } from '@/hooks/feed/useFeedCatchUp';
-import { useRowLayout } from '@/hooks/feed/useRowLayout';
+import { useRowLayout } from '@/hooks/useRowLayout';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useFilterStore } from '@/store/filterStore';
 import { showToast } from '@/store/toastStore';
-import type { DayListEntry } from '@/utils/feed/groupByDay';
+import type { DayListEntry } from '@/utils/groupByDay';
 import { getStoreDate } from '@/utils/storeTime';
 
 import { AlertRow } from './AlertRow';

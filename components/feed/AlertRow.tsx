@@ -13,8 +13,8 @@ import { RowLine } from '@/components/ui/RowLine';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RootNavigation } from '@/constants/routes';
 import { RADIUS } from '@/constants/theme';
-import { useNow } from '@/hooks/feed/useNow';
-import { useRowLayout } from '@/hooks/feed/useRowLayout';
+import { useNow } from '@/hooks/useNow';
+import { useRowLayout } from '@/hooks/useRowLayout';
 import { formatAmount } from '@/utils/money';
 import { formatRelativeTime, formatStoreDateTime } from '@/utils/storeTime';
 

@@ -4,7 +4,7 @@ import { DaySkeleton } from '@/components/ui/DaySkeleton';
 import { Fill } from '@/components/ui/Layout';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
-import { useRowLayout } from '@/hooks/feed/useRowLayout';
+import { useRowLayout } from '@/hooks/useRowLayout';
 
 import { AlertCard } from './AlertCard';
 

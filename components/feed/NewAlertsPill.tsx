@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_FONT_SCALE, RADIUS, SHADOW, SIZE } from '@/constants/theme';
 import { useLiveFeedStore } from '@/store/liveFeedStore';
-import { formatCount } from '@/utils/feed/formatCount';
+import { formatCount } from '@/utils/formatCount';
 
 interface NewAlertsPillProps {
   onPress: () => Promise<void>;

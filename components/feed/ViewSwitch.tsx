@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { useAlertCount } from '@/hooks/feed/useAlertCount';
 import { setFilters, useFilterStore } from '@/store/filterStore';
-import { formatCount } from '@/utils/feed/formatCount';
+import { formatCount } from '@/utils/formatCount';
 
 /** The "All / To review" switch, with the live count of unreviewed alerts. */
 export function ViewSwitch(): ReactElement {

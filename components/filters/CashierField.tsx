@@ -15,7 +15,7 @@ import { SelectionMark } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { useCashierSearch } from '@/hooks/filters/useCashierSearch';
 import { useDropdownAppearance } from '@/hooks/filters/useDropdownAppearance';
-import { useOnContentHidden } from '@/hooks/filters/useOnContentHidden';
+import { useOnContentHidden } from '@/hooks/lock/useOnContentHidden';
 
 import { CashierSearchStatus } from './CashierSearchStatus';
 

@@ -5,9 +5,9 @@ import styled from 'styled-components/native';
 
 import { Column, WrappingRow } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
-import { useStores } from '@/hooks/feed/useStores';
-import { useOnContentHidden } from '@/hooks/filters/useOnContentHidden';
+import { useOnContentHidden } from '@/hooks/lock/useOnContentHidden';
 import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
 import {
   formatCalendarDate,
   getEarliestCurrentDate,
@@ -15,7 +15,7 @@ import {
   toCalendarDate,
   type CustomDateRange,
   type DateBounds,
-} from '@/utils/feed/dateRange';
+} from '@/utils/dateRange';
 
 const BOUNDS = ['from', 'to'] as const;
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useStores } from '@/hooks/feed/useStores';
 import { useDraft } from '@/hooks/filters/useDraft';
-import { applyPreset, type DatePreset, type DateRange } from '@/utils/feed/dateRange';
+import { useStores } from '@/hooks/useStores';
+import { applyPreset, type DatePreset, type DateRange } from '@/utils/dateRange';
 
 import { CustomDateFields } from './CustomDateFields';
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { useStores } from '@/hooks/feed/useStores';
+import { useStores } from '@/hooks/useStores';
 import { setFilters, useFilterStore } from '@/store/filterStore';
-import { formatDateRange } from '@/utils/feed/dateRange';
+import { formatDateRange } from '@/utils/dateRange';
 import { DEFAULT_FILTERS, FEED_DATE_PRESETS, toggleValue } from '@/utils/feed/filters';
 import { formatStoreSelection } from '@/utils/feed/formatStoreSelection';
 import { formatMinimumAmount, listCurrencies } from '@/utils/feed/minimumAmount';

@@ -9,10 +9,10 @@ import { WrappingRow } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { ALERT_TYPE_ICONS, ALERT_TYPES } from '@/constants/alertTypes';
-import { useStores } from '@/hooks/feed/useStores';
 import { useDraft } from '@/hooks/filters/useDraft';
+import { useStores } from '@/hooks/useStores';
 import { clearFilters, setFilters, useFilterStore } from '@/store/filterStore';
-import { applyPreset } from '@/utils/feed/dateRange';
+import { applyPreset } from '@/utils/dateRange';
 import { FEED_DATE_PRESETS, toggleValue, type FeedFilters } from '@/utils/feed/filters';
 import { listCurrencies } from '@/utils/feed/minimumAmount';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/ui/FormField';
 import { SelectField } from '@/components/ui/SelectField';
-import { useStores } from '@/hooks/feed/useStores';
+import { useStores } from '@/hooks/useStores';
 import { formatStoreSelection } from '@/utils/feed/formatStoreSelection';
 
 import { StorePickerSheet } from './StorePickerSheet';

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { WrappingRow } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useStores } from '@/hooks/feed/useStores';
 import { useDraft } from '@/hooks/filters/useDraft';
+import { useStores } from '@/hooks/useStores';
 import { showToast } from '@/store/toastStore';
 import { MAX_SELECTED_STORE_COUNT, toggleValue } from '@/utils/feed/filters';
 

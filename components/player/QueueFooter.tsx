@@ -11,8 +11,8 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { usePlayerLayout } from '@/hooks/player/usePlayerLayout';
 import type { PlayerQueue } from '@/hooks/player/usePlayerQueue';
-import { useReturnToFeed } from '@/hooks/transaction/useReturnToFeed';
-import { formatCount } from '@/utils/feed/formatCount';
+import { useReturnToFeed } from '@/hooks/useReturnToFeed';
+import { formatCount } from '@/utils/formatCount';
 
 import { ReviewStatus } from './ReviewStatus';
 

@@ -9,8 +9,8 @@ import { TONES } from '@/constants/colors';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { selectActiveMarker } from '@/store/playbackStore';
+import { formatOffset } from '@/utils/formatOffset';
 import { getAlertType } from '@/utils/journal';
-import { formatOffset } from '@/utils/player/formatOffset';
 
 const ACCESSIBILITY_STEP_SECONDS = 3;
 

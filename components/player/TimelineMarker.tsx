@@ -13,9 +13,9 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { usePlaybackStore } from '@/hooks/player/usePlayback';
 import { selectActiveMarker } from '@/store/playbackStore';
+import { formatOffset } from '@/utils/formatOffset';
 import { getAlertType } from '@/utils/journal';
 import { getTappedMarker, type MarkerCluster } from '@/utils/player/clusters';
-import { formatOffset } from '@/utils/player/formatOffset';
 
 export const MARKER_DIAMETER = 28;
 const MAX_DISPLAYED_COUNT = 99;

@@ -7,7 +7,7 @@ import type { Review } from '@/api/types';
 import { DayList } from '@/components/ui/DayList';
 import { useReviewLog } from '@/hooks/reviewLog/useReviewLog';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
-import type { DayListEntry } from '@/utils/feed/groupByDay';
+import type { DayListEntry } from '@/utils/groupByDay';
 import { getStoreDate } from '@/utils/storeTime';
 
 import { ReviewLogEmptyState, type ReviewLogEmptyStateProps } from './ReviewLogEmptyState';

@@ -14,7 +14,7 @@ import { RowLine } from '@/components/ui/RowLine';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RootNavigation } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
-import { useRowLayout } from '@/hooks/feed/useRowLayout';
+import { useRowLayout } from '@/hooks/useRowLayout';
 import { showToast } from '@/store/toastStore';
 import { formatStoreDate, formatStoreDateTime, formatStoreTime, getStoreDate } from '@/utils/storeTime';
 

@@ -11,7 +11,7 @@ import { PlayGlyph } from '@/components/ui/PlayGlyph';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatOffset } from '@/utils/player/formatOffset';
+import { formatOffset } from '@/utils/formatOffset';
 
 const PLAY_BADGE_SIZE = 40;
 

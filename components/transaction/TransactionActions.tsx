@@ -9,7 +9,7 @@ import { Caption } from '@/components/ui/Caption';
 import { WrappingRow } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { MAX_FONT_SCALE } from '@/constants/theme';
-import { useEvidenceDisabledReason } from '@/hooks/useEvidenceDisabledReason';
+import { useEvidenceDisabledReason } from '@/hooks/evidence/useEvidenceDisabledReason';
 
 /** In a narrower window, the two buttons share a row only when they are compact and have no icons. */
 const MIN_REGULAR_WIDTH = 384;

@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { StateView } from '@/components/ui/StateView';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useReturnToFeed } from '@/hooks/transaction/useReturnToFeed';
+import { useReturnToFeed } from '@/hooks/useReturnToFeed';
 
 /** The no-access, error or loading state of a screen whose `query` has produced no transaction. */
 export function TransactionFallback({ query }: { query: UseQueryResult }): ReactElement {

@@ -1,9 +1,9 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 
-import { useNow } from '@/hooks/feed/useNow';
-import { useStores } from '@/hooks/feed/useStores';
-import { getEarliestCurrentDate } from '@/utils/feed/dateRange';
-import { groupByDay, type DayListEntry } from '@/utils/feed/groupByDay';
+import { useNow } from '@/hooks/useNow';
+import { useStores } from '@/hooks/useStores';
+import { getEarliestCurrentDate } from '@/utils/dateRange';
+import { groupByDay, type DayListEntry } from '@/utils/groupByDay';
 
 import { PagedList } from './PagedList';
 import { SectionLabel } from './SectionLabel';

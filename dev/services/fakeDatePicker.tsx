@@ -1,9 +1,10 @@
-import { RADIUS } from '@/constants/theme';
-import type { CalendarProps, DatePickerService } from '@/services/datePicker';
-import { toCalendarDate } from '@/utils/feed/dateRange';
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+
+import { RADIUS } from '@/constants/theme';
+import type { CalendarProps, DatePickerService } from '@/services/datePicker';
+import { toCalendarDate } from '@/utils/dateRange';
 
 function DateInput({ label, value, onChange }: CalendarProps): ReactElement {
   const { colors, isDark } = useTheme();

@@ -5,11 +5,10 @@ import { runWhileActive } from '@/api/connectivity';
 import { createEventRefetcher } from '@/api/eventRefetcher';
 import { subscribeToEvents } from '@/api/eventSubscription';
 import type { AlertPage, StreamEventPage } from '@/api/types';
+import { useStores } from '@/hooks/useStores';
 import { recordEvents, resetLiveFeed, useLiveFeedStore } from '@/store/liveFeedStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { toFilterParams, type FeedFilters } from '@/utils/feed/filters';
-
-import { useStores } from './useStores';
 
 /**
  * Applies the events that follow `firstPage` to the "N new" count, the cached rows, the counts and the transactions.

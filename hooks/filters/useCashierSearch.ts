@@ -8,7 +8,7 @@ import {
 import { cashierKeys, fetchCashierPage } from '@/api/cashiers';
 import { CURSOR_PAGINATION } from '@/api/pagination';
 import type { CashierPage } from '@/api/types';
-import { waitForDelay } from '@/utils/feed/waitForDelay';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 const DEBOUNCE_DELAY_MS = 200;
 

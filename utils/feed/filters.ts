@@ -1,7 +1,6 @@
 import type { AlertType, Cashier, QueryParams, Store, StreamAlert } from '@/api/types';
+import { getDateBounds, type DateRange } from '@/utils/dateRange';
 import { getStoreDate } from '@/utils/storeTime';
-
-import { getDateBounds, type DateRange } from './dateRange';
 
 /** The largest number of ids that the `stores` parameter accepts. */
 export const MAX_SELECTED_STORE_COUNT = 100;

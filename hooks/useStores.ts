@@ -1,5 +1,6 @@
 import type { Store } from '@/api/types';
-import { useAccount } from '@/hooks/useAccount';
+
+import { useAccount } from './useAccount';
 
 const NO_STORES: Store[] = [];
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Clip } from '@/api/types';
-
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** Returns the text that explains why evidence can't be created from `clips`, or null when it can. */
 export function useEvidenceDisabledReason(clips: Clip[]): string | null {

@@ -2,7 +2,8 @@ import { format, isSameYear, parseISO, subDays } from 'date-fns';
 
 import type { Store, Zone } from '@/api/types';
 import { i18n } from '@/locales/i18n';
-import { getStoreDate, type Instant } from '@/utils/storeTime';
+
+import { getStoreDate, type Instant } from './storeTime';
 
 const PRESET_DAY_COUNTS = { today: 1, last7Days: 7, last30Days: 30 };
 const UTC_ZONE: Zone = { abbreviation: 'UTC', utc_offset_minutes: 0 };
