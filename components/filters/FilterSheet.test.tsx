@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Button, View } from 'react-native';
+import { AccessibilityInfo, Button, Platform, View } from 'react-native';
 
 import type { CalendarProps } from '@/services/datePicker';
 import { setFilters, useFilterStore } from '@/store/filterStore';
@@ -37,6 +37,19 @@ it('finds a cashier through the server, and filters by the id', async () => {
   fireEvent.press(screen.getByText('Show alerts'));
 
   await waitFor(() => expect(listRequestParams('/alerts').at(-1)).toMatchObject({ cashier: cashier.id }));
+});
+
+it('gives a screen reader each cashier as a control of its own', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await openFilterSheet();
+  fireEvent.press(screen.getByLabelText('Cashier: All cashiers'));
+  fireEvent.changeText(await screen.findByLabelText('Search by name or POS code'), '0522');
+
+  // TalkBack reaches the dropdown's items, which have no role.
+  const name = 'José Núñez, Elm & 5th · 0522';
+  fireEvent.press(await (Platform.OS === 'ios' ? screen.findByRole('radio', { name }) : screen.findByLabelText(name)));
+
+  expect(screen.getByLabelText('Cashier: José Núñez', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it("sends the picked calendar date, whatever the phone's UTC offset", async () => {
