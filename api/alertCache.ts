@@ -40,9 +40,8 @@ export function patchFeedRows(patches: AlertPatches): void {
 }
 
 export function removeReviewedRows(filters: FeedFilters): void {
-  queryClient.setQueryData<Feed>(
-    alertKeys.feed(filters),
-    (feed) => mapPageItems(feed, (alerts) => alerts.filter((alert) => alert.status === 'new')),
+  queryClient.setQueryData<Feed>(alertKeys.feed(filters), (feed) =>
+    mapPageItems(feed, (alerts) => alerts.filter((alert) => alert.status === 'new')),
   );
 }
 

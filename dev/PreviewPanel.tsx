@@ -1,8 +1,9 @@
+import type { CSSProperties, ReactElement } from 'react';
+
 import { Logo } from '@/components/ui/Logo';
 import { lightColors } from '@/constants/colors';
 import type { LockMethod } from '@/services/biometricService';
 import { formatPhoneNumber } from '@/utils/phoneNumber';
-import type { CSSProperties, ReactElement } from 'react';
 
 import { getFakeLockMethod, METHOD_TITLES, setFakeLockMethod } from './services/fakeBiometricService';
 import testLogins from './testLogins.json';

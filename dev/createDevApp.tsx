@@ -1,5 +1,6 @@
-import { createApp } from '@/app/createApp';
 import type { ComponentType, ReactElement } from 'react';
+
+import { createApp } from '@/app/createApp';
 
 import { devServices } from './devServices';
 import { NotificationBanner } from './system/NotificationBanner';

@@ -1,5 +1,6 @@
-import { deviceServices, type DeviceServices } from '@/services/deviceServices';
 import { Platform } from 'react-native';
+
+import { deviceServices, type DeviceServices } from '@/services/deviceServices';
 
 import { apiBaseUrl } from './apiBaseUrl';
 import { fakePush } from './fakePush';

@@ -1,12 +1,13 @@
-import { i18n } from '@/locales/i18n';
-import type { PushListener, PushService } from '@/services/pushService';
-import type { PushPayload } from '@/utils/alertReference';
-import { formatAmount } from '@/utils/money';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
+
+import { i18n } from '@/locales/i18n';
+import type { PushListener, PushService } from '@/services/pushService';
+import type { PushPayload } from '@/utils/alertReference';
+import { formatAmount } from '@/utils/money';
 
 import { apiBaseUrl } from './apiBaseUrl';
 import { hideBanner, showBanner } from './system/NotificationBanner';

@@ -59,49 +59,49 @@ export function CashierDropdown({ cashier, storeIds, onChange }: CashierPickerPr
   }
 
   return (
-      <FieldFrame>
-        <Icon name="search" color="textSecondary" />
-        <Dropdown
-          {...appearance}
-          ref={dropdownRef}
-          accessibilityLabel={t('filters.fieldValue', { field: t('filters.cashier'), value: displayedValue })}
-          data={options}
-          valueField="id"
-          labelField="name"
-          itemAccessibilityLabelField="accessibilityLabel"
-          value={cashier?.id}
-          // The selected cashier isn't always among the current results, and then the placeholder shows the name.
-          placeholder={displayedValue}
-          onChange={(option: CashierOption) => onChange(option.cashier)}
-          onFocus={() => setIsOpen(true)}
-          onBlur={handleClose}
-          search
-          renderInputSearch={() => (
-            <SearchBar>
-              <SearchField placeholder={t('filters.searchCashiers')} query={query} onChangeQuery={setQuery} />
-            </SearchBar>
-          )}
-          renderItem={(option: CashierOption) => (
-            <OptionContent $gap={12}>
-              <Fill $gap={2}>
-                <AppText variant="label">{option.name}</AppText>
-                <AppText variant="caption" color="textSecondary">
-                  {formatCashierCaption(option.cashier)}
-                </AppText>
-              </Fill>
-              <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
-            </OptionContent>
-          )}
-          renderRightIcon={() => <Trailing>{!cashier && <Icon name="chevron-down" />}</Trailing>}
-          flatListProps={{
-            accessibilityLabel: t('filters.cashier'),
-            keyboardDismissMode: 'on-drag',
-            onEndReached: loadNextPage,
-            ListFooterComponent: <CashierSearchStatus search={search} hasResults={options.length > 0} />,
-          }}
-        />
-        {cashier && <IconButton isPlain icon="x" label={t('filters.clearCashier')} onPress={() => onChange(null)} />}
-      </FieldFrame>
+    <FieldFrame>
+      <Icon name="search" color="textSecondary" />
+      <Dropdown
+        {...appearance}
+        ref={dropdownRef}
+        accessibilityLabel={t('filters.fieldValue', { field: t('filters.cashier'), value: displayedValue })}
+        data={options}
+        valueField="id"
+        labelField="name"
+        itemAccessibilityLabelField="accessibilityLabel"
+        value={cashier?.id}
+        // The selected cashier isn't always among the current results, and then the placeholder shows the name.
+        placeholder={displayedValue}
+        onChange={(option: CashierOption) => onChange(option.cashier)}
+        onFocus={() => setIsOpen(true)}
+        onBlur={handleClose}
+        search
+        renderInputSearch={() => (
+          <SearchBar>
+            <SearchField placeholder={t('filters.searchCashiers')} query={query} onChangeQuery={setQuery} />
+          </SearchBar>
+        )}
+        renderItem={(option: CashierOption) => (
+          <OptionContent $gap={12}>
+            <Fill $gap={2}>
+              <AppText variant="label">{option.name}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {formatCashierCaption(option.cashier)}
+              </AppText>
+            </Fill>
+            <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
+          </OptionContent>
+        )}
+        renderRightIcon={() => <Trailing>{!cashier && <Icon name="chevron-down" />}</Trailing>}
+        flatListProps={{
+          accessibilityLabel: t('filters.cashier'),
+          keyboardDismissMode: 'on-drag',
+          onEndReached: loadNextPage,
+          ListFooterComponent: <CashierSearchStatus search={search} hasResults={options.length > 0} />,
+        }}
+      />
+      {cashier && <IconButton isPlain icon="x" label={t('filters.clearCashier')} onPress={() => onChange(null)} />}
+    </FieldFrame>
   );
 }
 

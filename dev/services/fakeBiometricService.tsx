@@ -1,9 +1,9 @@
 import { LockMethodIcon } from '@/components/lock/LockMethodIcon';
+import { SYSTEM_ACCENT_COLOR } from '@/dev/system/systemColors';
+import { showSystemDialog } from '@/dev/system/SystemDialog';
 import type { BiometricService, LockMethod } from '@/services/biometricService';
 import type { PromptResult } from '@/utils/lockMachine';
 
-import { SYSTEM_ACCENT_COLOR } from '@/dev/system/systemColors';
-import { showSystemDialog } from '@/dev/system/SystemDialog';
 
 const METHOD_KEY = 'fakeBiometricService:method';
 

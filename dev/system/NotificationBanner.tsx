@@ -1,10 +1,11 @@
-import { Logo } from '@/components/ui/Logo';
-import { useLockStore } from '@/store/lockStore';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Animated, { SlideInUp } from 'react-native-reanimated';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+
+import { Logo } from '@/components/ui/Logo';
+import { useLockStore } from '@/store/lockStore';
 
 import { useSystemColors } from './systemColors';
 
