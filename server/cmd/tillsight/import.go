@@ -93,7 +93,7 @@ If any row is invalid, every error is listed and nothing is written.`,
 }
 
 func importFile[Result any](path string, importRows func(io.Reader) (Result, error)) (result Result, err error) {
-	file, err := os.Open(path) //nolint:gosec // The operator chooses the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return result, err
 	}

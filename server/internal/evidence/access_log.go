@@ -44,14 +44,3 @@ func RecordAccess(
 	}
 	return nil
 }
-
-// RevokePackage ends access through the link of packageID. Revoking a revoked package does nothing.
-func RevokePackage(ctx context.Context, database *postgres.Database, packageID uuid.UUID, actor Actor, revokedAt time.Time) error {
-	return database.RunInTransaction(ctx, func(queries *postgres.Queries) error {
-		rowCount, err := queries.RevokeEvidencePackage(ctx, postgres.RevokeEvidencePackageParams{ID: packageID, RevokedAt: revokedAt})
-		if err != nil || rowCount == 0 {
-			return err
-		}
-		return RecordAccess(ctx, queries, packageID, ActionRevoked, actor, revokedAt)
-	})
-}

@@ -11,12 +11,6 @@ import (
 	"tillsight/internal/postgres"
 )
 
-// The statuses of a package.
-const (
-	StatusActive  = "active"
-	StatusExpired = "expired"
-)
-
 // ErrLinkUnavailable means that a link or media URL is unknown, expired or revoked. It does not say which.
 var ErrLinkUnavailable = errors.New("evidence link is unknown, expired or revoked")
 
@@ -26,12 +20,4 @@ type Service struct {
 	Storage  *media.Storage
 	Logger   *slog.Logger
 	Now      func() time.Time
-}
-
-// ComputeStatus returns the status at now of a package whose row has storedStatus.
-func ComputeStatus(storedStatus string, expiresAt, now time.Time) string {
-	if storedStatus == StatusActive && now.After(expiresAt) {
-		return StatusExpired
-	}
-	return storedStatus
 }

@@ -65,7 +65,7 @@ func (s *server) GetAlert(ctx context.Context, request openapi.GetAlertRequestOb
 func buildAlertFilter(alertTypes *[]openapi.AlertType, cashierID *uuid.UUID, status *openapi.AlertStatus, minAmountCents *int32) postgres.AlertFilter {
 	filter := postgres.AlertFilter{CashierID: cashierID, Status: (*string)(status), MinAmountCents: minAmountCents}
 	if alertTypes != nil {
-		filter.Types = convertAll(*alertTypes, func(alertType openapi.AlertType) string { return string(alertType) })
+		filter.Types = convertAlertTypes(*alertTypes)
 	}
 	return filter
 }
@@ -91,6 +91,6 @@ func (s *server) convertAlert(ctx context.Context, row postgres.AlertDetail) ope
 		Status:        openapi.AlertStatus(row.Status),
 		ClipID:        row.ClipID,
 		ClipStatus:    (*openapi.ClipStatus)(row.ClipStatus),
-		ThumbnailURL:  s.signThumbnailURL(ctx, row.ClipStatus, row.ThumbKey),
+		ThumbnailURL:  s.signClipThumbnailURL(ctx, row.ClipStatus, row.ThumbKey),
 	}
 }

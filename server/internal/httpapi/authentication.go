@@ -3,12 +3,10 @@ package httpapi
 import (
 	"context"
 	"net/http"
-	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/go-chi/chi/v5"
 	jwtrequest "github.com/golang-jwt/jwt/v5/request"
-	"github.com/google/uuid"
 
 	"tillsight/internal/auth"
 )
@@ -44,13 +42,4 @@ func (s *server) newAuthenticator(document *openapi3.T) func(http.Handler) http.
 // getPrincipal returns the caller of an authenticated operation.
 func getPrincipal(ctx context.Context) auth.Principal {
 	return ctx.Value(principalKey{}).(auth.Principal)
-}
-
-// selectStoreIDs returns the caller's stores, narrowed to requestedIDs when that parameter is present.
-func selectStoreIDs(ctx context.Context, requestedIDs *[]uuid.UUID) []uuid.UUID {
-	permittedIDs := getPrincipal(ctx).StoreIDs
-	if requestedIDs == nil {
-		return permittedIDs
-	}
-	return slices.DeleteFunc(slices.Clone(permittedIDs), func(id uuid.UUID) bool { return !slices.Contains(*requestedIDs, id) })
 }

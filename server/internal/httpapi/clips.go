@@ -42,10 +42,17 @@ func (s *server) getReadyClip(ctx context.Context, id uuid.UUID) (postgres.Clip,
 	return clip, nil
 }
 
-// signThumbnailURL returns nil unless the clip is ready, because the platform may write thumb_key before the upload.
-// A key that cannot be signed costs one thumbnail, not the whole response.
-func (s *server) signThumbnailURL(ctx context.Context, clipStatus, thumbKey *string) *string {
-	if thumbKey == nil || openapi.ClipStatus(*clipStatus) != openapi.ClipStatusReady {
+// signClipThumbnailURL returns nil unless the clip is ready, because the platform may write thumb_key before the upload.
+func (s *server) signClipThumbnailURL(ctx context.Context, clipStatus, thumbKey *string) *string {
+	if clipStatus == nil || openapi.ClipStatus(*clipStatus) != openapi.ClipStatusReady {
+		return nil
+	}
+	return s.signThumbnailURL(ctx, thumbKey)
+}
+
+// signThumbnailURL logs a key that cannot be signed, which then costs one thumbnail instead of the whole response.
+func (s *server) signThumbnailURL(ctx context.Context, thumbKey *string) *string {
+	if thumbKey == nil {
 		return nil
 	}
 	signedURL, err := s.Storage.SignURL(ctx, *thumbKey)
@@ -65,7 +72,7 @@ func (s *server) convertClips(ctx context.Context, clips []postgres.Clip, timezo
 			StartsAtZone: getZone(clip.StartsAt, timezone),
 			DurationS:    clip.DurationS,
 			Status:       openapi.ClipStatus(clip.Status),
-			ThumbnailURL: s.signThumbnailURL(ctx, &clip.Status, clip.ThumbKey),
+			ThumbnailURL: s.signClipThumbnailURL(ctx, &clip.Status, clip.ThumbKey),
 		}
 	})
 }

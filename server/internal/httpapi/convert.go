@@ -1,14 +1,9 @@
 package httpapi
 
 import (
-	"context"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
-
 	"tillsight/internal/openapi"
-	"tillsight/internal/postgres"
 	"tillsight/internal/storetime"
 )
 
@@ -21,16 +16,8 @@ func convertAll[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 	return items
 }
 
-// buildScope selects the caller's stores, narrowed to requestedStoreIDs when that parameter is present.
-func buildScope(ctx context.Context, requestedStoreIDs *[]uuid.UUID, from, to *types.Date) postgres.Scope {
-	return postgres.Scope{StoreIDs: selectStoreIDs(ctx, requestedStoreIDs), FromDate: convertDate(from), ToDate: convertDate(to)}
-}
-
-func convertDate(date *types.Date) *time.Time {
-	if date == nil {
-		return nil
-	}
-	return &date.Time
+func convertAlertTypes(alertTypes []openapi.AlertType) []string {
+	return convertAll(alertTypes, func(alertType openapi.AlertType) string { return string(alertType) })
 }
 
 // getZone returns the abbreviation and offset that timezone has at instant.

@@ -14,7 +14,7 @@ func (s *server) PutDevice(ctx context.Context, request openapi.PutDeviceRequest
 		SessionID:  getPrincipal(ctx).SessionID,
 		Token:      request.Body.Token,
 		Platform:   string(request.Body.Platform),
-		MutedTypes: convertAll(request.Body.MutedTypes, func(alertType openapi.AlertType) string { return string(alertType) }),
+		MutedTypes: convertAlertTypes(request.Body.MutedTypes),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("register device: %w", err)

@@ -56,12 +56,9 @@ func (s *server) ListEvidencePackages(
 	if err != nil {
 		return nil, err
 	}
-	items := make([]openapi.EvidencePackage, len(rows))
-	for index, row := range rows {
-		if items[index], err = s.convertEvidencePackage(ctx, row); err != nil {
-			return nil, err
-		}
-	}
+	items := convertAll(rows, func(row postgres.EvidencePackageDetail) openapi.EvidencePackage {
+		return s.convertEvidencePackage(ctx, row)
+	})
 	return openapi.ListEvidencePackages200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -89,7 +86,7 @@ func (s *server) getOwnEvidencePackage(ctx context.Context, packageID uuid.UUID)
 	if err != nil {
 		return openapi.EvidencePackage{}, fmt.Errorf("load evidence package %s: %w", packageID, err)
 	}
-	return s.convertEvidencePackage(ctx, row)
+	return s.convertEvidencePackage(ctx, row), nil
 }
 
 func getActor(ctx context.Context) evidence.Actor {
@@ -115,7 +112,7 @@ func convertCreationError(err error) error {
 	}
 }
 
-func (s *server) convertEvidencePackage(ctx context.Context, row postgres.EvidencePackageDetail) (openapi.EvidencePackage, error) {
+func (s *server) convertEvidencePackage(ctx context.Context, row postgres.EvidencePackageDetail) openapi.EvidencePackage {
 	item := openapi.EvidencePackage{
 		ID:                 row.ID,
 		TransactionID:      row.TransactionID,
@@ -135,6 +132,7 @@ func (s *server) convertEvidencePackage(ctx context.Context, row postgres.Eviden
 		RevokedAt:          row.RevokedAt,
 		OpenCount:          int(row.OpenCount),
 		LastDownloadedAt:   row.LastDownloadedAt,
+		ThumbnailURL:       s.signThumbnailURL(ctx, row.ThumbnailKey),
 	}
 	if row.RevokedAt != nil {
 		item.RevokedAtZone = new(getZone(*row.RevokedAt, row.Timezone))
@@ -142,10 +140,5 @@ func (s *server) convertEvidencePackage(ctx context.Context, row postgres.Eviden
 	if row.LastDownloadedAt != nil {
 		item.LastDownloadedAtZone = new(getZone(*row.LastDownloadedAt, row.Timezone))
 	}
-	if row.ThumbnailKey == nil {
-		return item, nil
-	}
-	thumbnail, err := s.Storage.SignURL(ctx, *row.ThumbnailKey)
-	item.ThumbnailURL = &thumbnail.URL
-	return item, err
+	return item
 }

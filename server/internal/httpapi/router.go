@@ -3,11 +3,9 @@ package httpapi
 
 import (
 	"compress/gzip"
-	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
-	"slices"
 	"time"
 
 	"github.com/go-chi/chi/v5"
@@ -22,15 +20,6 @@ import (
 	"tillsight/internal/postgres"
 	"tillsight/internal/stream"
 )
-
-const (
-	requestTimeout = 15 * time.Second
-	// responseTimeout also covers sending the response over a slow connection.
-	responseTimeout = time.Minute
-)
-
-// longRunningRoutes have no timeout and no compression.
-var longRunningRoutes = []string{"GET /alerts/stream", "POST /evidence", "GET /evidence/{id}/download"}
 
 // Dependencies are the services that the handlers call.
 type Dependencies struct {
@@ -98,22 +87,4 @@ func getRoute(r *http.Request) string {
 		return "unmatched"
 	}
 	return r.Method + " " + pattern
-}
-
-func isShortRequest(r *http.Request) bool {
-	return !slices.Contains(longRunningRoutes, getRoute(r))
-}
-
-func limitDuration(next http.Handler) http.Handler {
-	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
-		defer cancel()
-		setWriteDeadline(w, time.Now().Add(responseTimeout))
-		next.ServeHTTP(w, r.WithContext(ctx))
-	})
-}
-
-func setWriteDeadline(w http.ResponseWriter, deadline time.Time) {
-	// This fails only on a closed connection, which the next write reports.
-	_ = http.NewResponseController(w).SetWriteDeadline(deadline)
 }

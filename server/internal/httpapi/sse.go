@@ -58,20 +58,3 @@ func (w *sseWriter) close() {
 	w.serving.Wait()
 	w.server.Close()
 }
-
-// deadlineWriter fails a write to a stalled client, upon which net/http cancels the request's context.
-type deadlineWriter struct {
-	http.ResponseWriter
-	timeout time.Duration
-}
-
-func (w deadlineWriter) Write(data []byte) (int, error) {
-	setWriteDeadline(w.ResponseWriter, time.Now().Add(w.timeout))
-	return w.ResponseWriter.Write(data)
-}
-
-func (w deadlineWriter) Flush() {
-	if err := http.NewResponseController(w.ResponseWriter).Flush(); err == nil {
-		setWriteDeadline(w.ResponseWriter, time.Time{})
-	}
-}

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tillsight/internal/jobs"
+	"tillsight/internal/testutil"
 )
 
 // fakeRow is one row that stays due until process returns nil.
@@ -47,11 +48,6 @@ func startRunner(t *testing.T, redisAddress string, row *fakeRow) {
 	t.Cleanup(func() { require.NoError(t, <-runError) })
 }
 
-func waitUntil(t *testing.T, condition func() bool) {
-	t.Helper()
-	require.Eventually(t, condition, 30*time.Second, 5*time.Millisecond)
-}
-
 func TestRunnerProcessesRowAgainAfterError(t *testing.T) {
 	t.Parallel()
 	row := &fakeRow{process: func(attemptNumber int32) error {
@@ -63,7 +59,7 @@ func TestRunnerProcessesRowAgainAfterError(t *testing.T) {
 
 	startRunner(t, miniredis.RunT(t).Addr(), row)
 
-	waitUntil(t, row.isDone.Load)
+	testutil.WaitUntil(t, "the row is processed", row.isDone.Load)
 }
 
 func TestReplicasDoNotProcessOneRowConcurrently(t *testing.T) {
@@ -77,7 +73,9 @@ func TestReplicasDoNotProcessOneRowConcurrently(t *testing.T) {
 	startRunner(t, redisAddress, row)
 	startRunner(t, redisAddress, row)
 
-	waitUntil(t, func() bool { return row.attemptCount.Load() > 0 && row.pollCount.Load() > 100 })
+	testutil.WaitUntil(t, "the row is in progress after 100 polls", func() bool {
+		return row.attemptCount.Load() > 0 && row.pollCount.Load() > 100
+	})
 	require.EqualValues(t, 1, row.attemptCount.Load())
 }
 
@@ -87,11 +85,11 @@ func TestRunnerProcessesRowAfterRedisReturns(t *testing.T) {
 	redisServer.SetError("ERR Redis is unavailable")
 	row := &fakeRow{process: func(int32) error { return nil }}
 	startRunner(t, redisServer.Addr(), row)
-	waitUntil(t, func() bool { return row.pollCount.Load() > 1 })
+	testutil.WaitUntil(t, "a poll has failed", func() bool { return row.pollCount.Load() > 1 })
 
 	redisServer.SetError("")
 
-	waitUntil(t, row.isDone.Load)
+	testutil.WaitUntil(t, "the row is processed", row.isDone.Load)
 }
 
 func TestNewRunnerOmitsPasswordFromURLError(t *testing.T) {

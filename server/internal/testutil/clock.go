@@ -2,12 +2,8 @@ package testutil
 
 import (
 	"sync/atomic"
-	"testing"
 	"time"
 )
-
-// WaitTimeout bounds every wait. It is generous, because it matters only to a test that is going to fail.
-const WaitTimeout = time.Minute
 
 // Clock starts at the real time, and moves only when a test moves it.
 type Clock struct {
@@ -34,18 +30,4 @@ func (c *Clock) Set(instant time.Time) {
 // Advance moves the clock forward by duration.
 func (c *Clock) Advance(duration time.Duration) {
 	c.unixMicroseconds.Add(duration.Microseconds())
-}
-
-// WaitUntil polls condition on the test's goroutine, so that condition may use require.
-func WaitUntil(t testing.TB, description string, condition func() bool) {
-	t.Helper()
-	timeout := time.After(WaitTimeout)
-	ticks := time.Tick(20 * time.Millisecond)
-	for !condition() {
-		select {
-		case <-timeout:
-			t.Fatalf("timed out after %s waiting until %s", WaitTimeout, description)
-		case <-ticks:
-		}
-	}
 }
