@@ -51,28 +51,32 @@ func TestCreateCountsLengthsInCodePoints(t *testing.T) {
 	require.Equal(t, s.input.Note, actual.Note)
 }
 
-func TestCreateRejectsInvalidDraft(t *testing.T) {
+func TestCreateNamesInvalidFieldOfDraft(t *testing.T) {
 	t.Parallel()
 	s := startScenario(t)
 	otherClip := s.CreateClip(t, s.CreateTransaction(t, s.store).ID)
-	for name, update := range map[string]func(*openapi.EvidencePackageInput){
-		"short title":                 func(input *openapi.EvidencePackageInput) { input.Title = "ab" },
-		"title padded with spaces":    func(input *openapi.EvidencePackageInput) { input.Title = " ab " },
-		"long title":                  func(input *openapi.EvidencePackageInput) { input.Title = strings.Repeat("a", 81) },
-		"long note":                   func(input *openapi.EvidencePackageInput) { input.Note = new(strings.Repeat("a", 501)) },
-		"unlisted expiry":             func(input *openapi.EvidencePackageInput) { input.ExpiresInDays = 365 },
-		"no clips":                    func(input *openapi.EvidencePackageInput) { input.ClipIDs = []uuid.UUID{} },
-		"repeated clip":               func(input *openapi.EvidencePackageInput) { input.ClipIDs = []uuid.UUID{s.clip.ID, s.clip.ID} },
-		"clip of another transaction": func(input *openapi.EvidencePackageInput) { input.ClipIDs = []uuid.UUID{otherClip.ID} },
+	type draft = openapi.EvidencePackageInput
+	for name, testCase := range map[string]struct {
+		expectedField string
+		update        func(*draft)
+	}{
+		"short title":                 {"title", func(input *draft) { input.Title = "ab" }},
+		"title padded with spaces":    {"title", func(input *draft) { input.Title = " ab " }},
+		"long title":                  {"title", func(input *draft) { input.Title = strings.Repeat("a", 81) }},
+		"long note":                   {"note", func(input *draft) { input.Note = new(strings.Repeat("a", 501)) }},
+		"unlisted expiry":             {"expires_in_days", func(input *draft) { input.ExpiresInDays = 365 }},
+		"no clips":                    {"clip_ids", func(input *draft) { input.ClipIDs = []uuid.UUID{} }},
+		"repeated clip":               {"clip_ids", func(input *draft) { input.ClipIDs = []uuid.UUID{s.clip.ID, s.clip.ID} }},
+		"clip of another transaction": {"clip_ids", func(input *draft) { input.ClipIDs = []uuid.UUID{otherClip.ID} }},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			input := s.input
-			update(&input)
+			testCase.update(&input)
 
 			response := s.creator.Post(t, "/evidence", input)
 
-			testutil.RequireError(t, response, http.StatusBadRequest, openapi.ErrorCodeInvalidRequest)
+			testutil.RequireFieldError(t, response, testCase.expectedField)
 		})
 	}
 }

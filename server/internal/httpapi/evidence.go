@@ -97,8 +97,10 @@ func getActor(ctx context.Context) evidence.Actor {
 func convertCreationError(err error) error {
 	clipError, isClipError := errors.AsType[*evidence.ClipError](err)
 	switch {
-	case errors.Is(err, evidence.ErrTitleTooShort), errors.Is(err, evidence.ErrClipNotInTransaction):
-		return newAPIError(openapi.ErrorCodeInvalidRequest, err.Error())
+	case errors.Is(err, evidence.ErrTitleTooShort):
+		return newFieldError("title", err.Error())
+	case errors.Is(err, evidence.ErrClipNotInTransaction):
+		return newFieldError("clip_ids", fmt.Sprintf("clip %s does not belong to transaction_id", clipError.ClipID))
 	case errors.Is(err, evidence.ErrIDConflict):
 		return newAPIError(openapi.ErrorCodeIDConflict, err.Error())
 	case errors.Is(err, evidence.ErrClipNotReady):

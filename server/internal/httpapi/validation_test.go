@@ -42,7 +42,7 @@ func TestMalformedParameterReturns400ThatNamesIt(t *testing.T) {
 	for parameter, paths := range pathsByParameter {
 		for _, path := range paths {
 			t.Run(path[:min(len(path), 60)], func(t *testing.T) {
-				requireFieldError(t, client.Get(t, path), parameter)
+				testutil.RequireFieldError(t, client.Get(t, path), parameter)
 			})
 		}
 	}
@@ -64,7 +64,7 @@ func TestMalformedBodyReturns400ThatNamesField(t *testing.T) {
 
 	for _, testCase := range testCases {
 		t.Run(testCase.body, func(t *testing.T) {
-			requireFieldError(t, client.Send(t, http.MethodPost, testCase.path, testCase.body), testCase.expectedField)
+			testutil.RequireFieldError(t, client.Send(t, http.MethodPost, testCase.path, testCase.body), testCase.expectedField)
 		})
 	}
 }
@@ -103,9 +103,4 @@ func TestUnknownRouteAndMethodReturnJSONErrors(t *testing.T) {
 
 	testutil.RequireError(t, client.Get(t, "/stores"), http.StatusNotFound, "not_found")
 	testutil.RequireError(t, client.Send(t, http.MethodDelete, "/reviews", ""), http.StatusMethodNotAllowed, "method_not_allowed")
-}
-
-func requireFieldError(t *testing.T, response testutil.Response, expectedField string) {
-	t.Helper()
-	require.Regexp(t, "^"+expectedField+": .+", testutil.RequireError(t, response, http.StatusBadRequest, "invalid_request"))
 }

@@ -123,6 +123,12 @@ func RequireError(t testing.TB, response Response, expectedStatus int, expectedC
 	return actual.Message
 }
 
+// RequireFieldError requires a 400 response whose message starts with expectedField.
+func RequireFieldError(t testing.TB, response Response, expectedField string) {
+	t.Helper()
+	require.Regexp(t, "^"+expectedField+": .+", RequireError(t, response, http.StatusBadRequest, openapi.ErrorCodeInvalidRequest))
+}
+
 func decodeBody[Body any](t testing.TB, response Response, expectedStatus int) Body {
 	t.Helper()
 	require.Equal(t, expectedStatus, response.StatusCode, response.Body)
