@@ -3,7 +3,6 @@ package app_test
 import (
 	"io"
 	"net/http"
-	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -60,7 +59,7 @@ func TestShutdownCompletesRequestInProgress(t *testing.T) {
 	})
 
 	background.Go(server.Stop)
-	testutil.WaitUntil(t, "shutdown has started", func() bool { return strings.Contains(server.Logs.String(), "shutting down") })
+	server.Logs.WaitForText(t, "shutting down")
 	require.NoError(t, lock.Commit(t.Context()))
 	background.Wait()
 

@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -19,7 +18,6 @@ const (
 	readTimeout       = 30 * time.Second
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
-	cleanupInterval   = 10 * time.Minute
 )
 
 // Serve runs the API on listener, the metrics endpoint and the background work. When ctx is cancelled it ends the
@@ -70,19 +68,4 @@ func (a *App) serveHTTP(ctx context.Context, name string, listener net.Listener,
 		return server.Close()
 	}
 	return nil
-}
-
-// runCleanup deletes expired rows at startup and then periodically. It needs no Redis, and replicas may overlap.
-func (a *App) runCleanup(ctx context.Context) {
-	ticks := time.Tick(cleanupInterval)
-	for {
-		if err := errors.Join(a.auth.DeleteExpired(ctx), a.eventLog.DeleteExpired(ctx)); err != nil && ctx.Err() == nil {
-			a.logger.ErrorContext(ctx, "deleting expired rows failed", "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticks:
-		}
-	}
 }

@@ -46,8 +46,7 @@ func TestServerLogsStalledClipWithoutChangingIt(t *testing.T) {
 
 	replica := server.StartReplica(t)
 
-	isLogged := func() bool { return strings.Contains(replica.Logs.String(), `"clip_id":"`+clipID.String()) }
-	testutil.WaitUntil(t, "the clip is logged", isLogged)
+	replica.Logs.WaitForText(t, `"clip_id":"`+clipID.String())
 	require.Equal(t, 1, server.CountRows(t, "clips WHERE status = 'processing'"))
 }
 

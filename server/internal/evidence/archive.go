@@ -3,20 +3,15 @@ package evidence
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"io"
-	"regexp"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"tillsight/internal/evidence/bundle"
 	"tillsight/internal/evidence/manifest"
 	"tillsight/internal/postgres"
 )
-
-var tokenPattern = regexp.MustCompile(`^[\w-]{1,128}$`)
 
 // Archive is the stored contents of a package.
 type Archive struct {
@@ -34,41 +29,16 @@ func (s *Service) GetArchive(ctx context.Context, packageID uuid.UUID) (*Archive
 	return s.loadArchive(ctx, row)
 }
 
-// GetActiveArchive returns ErrLinkUnavailable unless the link of packageID is active.
-func (s *Service) GetActiveArchive(ctx context.Context, packageID uuid.UUID) (*Archive, error) {
-	row, err := s.Database.GetEvidencePackage(ctx, packageID)
-	return s.loadActiveArchive(ctx, row, err)
-}
-
-// GetActiveArchiveByToken returns ErrLinkUnavailable unless token belongs to an active link.
-func (s *Service) GetActiveArchiveByToken(ctx context.Context, token string) (*Archive, error) {
-	if !tokenPattern.MatchString(token) {
-		return nil, ErrLinkUnavailable
-	}
-	row, err := s.Database.GetEvidencePackageByToken(ctx, token)
-	return s.loadActiveArchive(ctx, row, err)
-}
-
 // NewBundle prepares the ZIP of archive. It fails before any output if a file is unreachable.
 func (s *Service) NewBundle(ctx context.Context, archive *Archive) (*bundle.Bundle, error) {
 	for _, clip := range archive.Clips {
-		if err := s.Storage.CheckObject(ctx, archive.StoragePrefix+clip.Video.Name); err != nil {
+		if _, err := s.Storage.GetObjectSize(ctx, archive.StoragePrefix+clip.Video.Name); err != nil {
 			return nil, err
 		}
 	}
 	return bundle.New(archive.Manifest, func(file manifest.File) (io.ReadCloser, error) {
 		return s.Storage.OpenObject(ctx, archive.StoragePrefix+file.Name, 0)
 	})
-}
-
-func (s *Service) loadActiveArchive(ctx context.Context, row postgres.EvidencePackage, queryErr error) (*Archive, error) {
-	if queryErr != nil && !errors.Is(queryErr, pgx.ErrNoRows) {
-		return nil, fmt.Errorf("load evidence package: %w", queryErr)
-	}
-	if queryErr != nil || ComputeStatus(row.Status, row.ExpiresAt, s.Now()) != StatusActive {
-		return nil, ErrLinkUnavailable
-	}
-	return s.loadArchive(ctx, row)
 }
 
 func (s *Service) loadArchive(ctx context.Context, row postgres.EvidencePackage) (*Archive, error) {

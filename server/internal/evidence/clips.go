@@ -71,46 +71,67 @@ func (s *Service) copyClips(ctx context.Context, clips []postgres.Clip, storageP
 }
 
 func (s *Service) copyClip(ctx context.Context, clip postgres.Clip, index int, storagePrefix string) (manifest.Clip, error) {
-	archived := manifest.Clip{
+	video, err := s.copyVideo(ctx, clip, index, storagePrefix)
+	if err != nil {
+		return manifest.Clip{}, err
+	}
+	thumbnail, err := s.copyThumbnail(ctx, clip, index, storagePrefix)
+	if err != nil {
+		return manifest.Clip{}, err
+	}
+	return manifest.Clip{
 		ID:              clip.ID,
 		CameraLabel:     clip.CameraLabel,
 		StartsAt:        clip.StartsAt,
 		DurationSeconds: int(clip.DurationS),
-		Video:           manifest.NewVideoFile(index, clip.CameraLabel, *clip.VideoKey),
-	}
-	if err := s.copyFile(ctx, *clip.VideoKey, storagePrefix, &archived.Video); err != nil || clip.ThumbKey == nil {
-		return archived, err
-	}
-	thumbnail := manifest.NewThumbnailFile(index, clip.CameraLabel, *clip.ThumbKey)
-	err := s.copyFile(ctx, *clip.ThumbKey, storagePrefix, &thumbnail)
-	if errors.Is(err, media.ErrObjectNotFound) || thumbnail.SizeBytes > maxThumbnailBytes {
-		// The footage is complete without its thumbnail, and no retry would find a usable one.
-		return archived, nil
-	}
-	archived.Thumbnail = &thumbnail
-	return archived, err
+		Video:           *video,
+		Thumbnail:       thumbnail,
+	}, nil
 }
 
-// copyFile copies sourceKey within the bucket, then sets the size and hash of file by reading the copy as a stream.
-func (s *Service) copyFile(ctx context.Context, sourceKey, storagePrefix string, file *manifest.File) error {
+func (s *Service) copyVideo(ctx context.Context, clip postgres.Clip, index int, storagePrefix string) (*manifest.File, error) {
+	sizeBytes, err := s.Storage.GetObjectSize(ctx, *clip.VideoKey)
+	if err != nil {
+		return nil, err
+	}
+	if sizeBytes == 0 {
+		return nil, fmt.Errorf("key %q has no content", *clip.VideoKey)
+	}
+	return s.copyFile(ctx, *clip.VideoKey, storagePrefix, manifest.NewVideoFile(index, clip.CameraLabel, *clip.VideoKey))
+}
+
+// copyThumbnail returns nil for a thumbnail that is missing, empty or too large: the footage is complete without it.
+func (s *Service) copyThumbnail(ctx context.Context, clip postgres.Clip, index int, storagePrefix string) (*manifest.File, error) {
+	if clip.ThumbKey == nil {
+		return nil, nil
+	}
+	sizeBytes, err := s.Storage.GetObjectSize(ctx, *clip.ThumbKey)
+	if err != nil && !errors.Is(err, media.ErrObjectNotFound) {
+		return nil, err
+	}
+	if sizeBytes == 0 || sizeBytes > maxThumbnailBytes {
+		return nil, nil
+	}
+	return s.copyFile(ctx, *clip.ThumbKey, storagePrefix, manifest.NewThumbnailFile(index, clip.CameraLabel, *clip.ThumbKey))
+}
+
+// copyFile copies sourceKey within the bucket, then reads the copy as a stream, and returns file with its size and hash.
+func (s *Service) copyFile(ctx context.Context, sourceKey, storagePrefix string, file manifest.File) (*manifest.File, error) {
 	archiveKey := storagePrefix + file.Name
 	if err := s.Storage.CopyObject(ctx, sourceKey, archiveKey); err != nil {
-		return err
+		return nil, err
 	}
 	body, err := s.Storage.OpenObject(ctx, archiveKey, 0)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	defer body.Close()
 	hash := sha256.New()
 	if file.SizeBytes, err = io.Copy(hash, body); err != nil {
-		return fmt.Errorf("hash key %q: %w", archiveKey, err)
-	}
-	if file.SizeBytes == 0 {
-		return fmt.Errorf("key %q has no content: %w", sourceKey, media.ErrObjectNotFound)
+		return nil, fmt.Errorf("hash key %q: %w", archiveKey, err)
 	}
 	file.SHA256 = hex.EncodeToString(hash.Sum(nil))
-	return nil
+	return &file, nil
 }
 
 // deleteCopies removes the objects of an attempt that produced no package. A failure only leaves unused objects.

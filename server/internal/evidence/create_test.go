@@ -139,7 +139,10 @@ func TestCreateOmitsThumbnailOver2MB(t *testing.T) {
 	s := startScenario(t)
 	s.PutObject(t, *s.clip.ThumbKey, make([]byte, 2_000_001))
 
-	require.Nil(t, s.createPackage(t).ThumbnailURL)
+	actual := s.createPackage(t)
+
+	require.Nil(t, actual.ThumbnailURL)
+	require.Equal(t, 1, s.countArchivedObjects(t))
 }
 
 func TestCreateCopiesKeyWithReservedCharacters(t *testing.T) {

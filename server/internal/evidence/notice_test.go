@@ -7,7 +7,6 @@ import (
 	"net"
 	"net/mail"
 	"path"
-	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -75,11 +74,6 @@ func startMailScenario(t *testing.T, mailServer *fakeMailServer, overrides ...fu
 	return s
 }
 
-func (s *scenario) waitForLog(t *testing.T, text string) {
-	t.Helper()
-	testutil.WaitUntil(t, "the log contains "+text, func() bool { return strings.Contains(s.Logs.String(), text) })
-}
-
 func TestCreationNoticeHasHashesAndNoLink(t *testing.T) {
 	t.Parallel()
 	mailServer := startFakeMailServer(t)
@@ -128,7 +122,7 @@ func TestRejectedNoticeIsSentAgain(t *testing.T) {
 	mailServer.isRejecting.Store(true)
 	s := startMailScenario(t, mailServer)
 	s.createPackage(t)
-	s.waitForLog(t, "try again later")
+	s.Logs.WaitForText(t, "try again later")
 
 	mailServer.isRejecting.Store(false)
 	s.Exec(t, "UPDATE evidence_notices SET next_attempt_at = next_attempt_at - interval '1 minute'")
@@ -142,7 +136,7 @@ func TestNoticeIsSentAfterRedisReturns(t *testing.T) {
 	redis.SetError("ERR unavailable")
 	s := startMailScenario(t, mailServer, func(options *testutil.Options) { options.Config.RedisURL = "redis://" + redis.Addr() })
 	s.createPackage(t)
-	s.waitForLog(t, "evidence:notice")
+	s.Logs.WaitForText(t, "evidence:notice")
 
 	redis.SetError("")
 
@@ -156,7 +150,7 @@ func TestNoticeRequiresTLSByDefault(t *testing.T) {
 
 	s.createPackage(t)
 
-	s.waitForLog(t, "STARTTLS")
+	s.Logs.WaitForText(t, "STARTTLS")
 	require.Empty(t, mailServer.messages)
 }
 

@@ -3,16 +3,12 @@
 package evidence
 
 import (
-	"errors"
 	"log/slog"
 	"time"
 
 	"tillsight/internal/media"
 	"tillsight/internal/postgres"
 )
-
-// ErrLinkUnavailable means that a link or media URL is unknown, expired or revoked. It does not say which.
-var ErrLinkUnavailable = errors.New("evidence link is unknown, expired or revoked")
 
 // Service creates and reads archives.
 type Service struct {

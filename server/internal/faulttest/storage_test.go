@@ -5,6 +5,7 @@ package faulttest
 import (
 	"net/http"
 	"strings"
+	"syscall"
 	"testing"
 	"time"
 
@@ -38,6 +39,17 @@ func TestNoEvidenceLinkIsCreatedWhileStorageIsDown(t *testing.T) {
 
 	testutil.RequireError(t, client.PostEvidence(t, clip), http.StatusBadGateway, "archive_failed")
 	require.Empty(t, testutil.DecodeOK[openapi.EvidencePackagePage](t, client.Get(t, "/evidence")).Items)
+}
+
+func TestEvidenceDownloadReturns503WhileStorageIsFrozen(t *testing.T) {
+	cluster := startCluster(t)
+	client := cluster.replicas[0].client
+	_, clip := cluster.createAlertWithClip(t)
+	created := testutil.DecodeOK[openapi.EvidencePackage](t, client.PostEvidence(t, clip))
+
+	require.NoError(t, cluster.minIO.Command.Process.Signal(syscall.SIGSTOP))
+
+	testutil.RequireError(t, client.Get(t, "/evidence/"+created.ID.String()+"/download"), http.StatusServiceUnavailable, "unavailable")
 }
 
 // The S3 fake of the other packages checks neither signatures nor expiry.

@@ -23,12 +23,7 @@ func (s *server) newAuthenticator(document *openapi3.T) func(http.Handler) http.
 				next.ServeHTTP(w, r)
 				return
 			}
-			token, err := jwtrequest.BearerExtractor{}.ExtractToken(r)
-			if err != nil {
-				writeError(w, r, auth.ErrInvalidSession)
-				return
-			}
-			principal, err := s.Auth.Authenticate(ctx, token)
+			principal, err := s.authenticateRequest(r)
 			if err != nil {
 				writeError(w, r, err)
 				return
@@ -37,6 +32,17 @@ func (s *server) newAuthenticator(document *openapi3.T) func(http.Handler) http.
 			next.ServeHTTP(w, r.WithContext(context.WithValue(ctx, principalKey{}, principal)))
 		})
 	}
+}
+
+// authenticateRequest has a timeout of its own, because longRunningRoutes have none.
+func (s *server) authenticateRequest(r *http.Request) (auth.Principal, error) {
+	token, err := jwtrequest.BearerExtractor{}.ExtractToken(r)
+	if err != nil {
+		return auth.Principal{}, auth.ErrInvalidSession
+	}
+	ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
+	defer cancel()
+	return s.Auth.Authenticate(ctx, token)
 }
 
 // getPrincipal returns the caller of an authenticated operation.

@@ -16,7 +16,7 @@ type ObjectReader struct {
 
 // NewObjectReader checks key at once, so that a storage failure is known before a response starts.
 func (s *Storage) NewObjectReader(ctx context.Context, key string, sizeBytes int64) (*ObjectReader, error) {
-	if err := s.CheckObject(ctx, key); err != nil {
+	if _, err := s.GetObjectSize(ctx, key); err != nil {
 		return nil, err
 	}
 	openBody := func(offsetBytes int64) (io.ReadCloser, error) { return s.OpenObject(ctx, key, offsetBytes) }

@@ -7,12 +7,16 @@ import (
 	"io"
 	"net/url"
 	"strings"
+	"time"
 
+	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
-	"github.com/aws/smithy-go"
+	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
 
-// ErrObjectNotFound means that the bucket has no object with the key.
+const headObjectTimeout = 10 * time.Second
+
+// ErrObjectNotFound means that GetObjectSize found no object with the key.
 var ErrObjectNotFound = errors.New("object not found")
 
 // CopyObject copies sourceKey to destinationKey inside the storage server.
@@ -22,10 +26,18 @@ func (s *Storage) CopyObject(ctx context.Context, sourceKey, destinationKey stri
 	return wrapObjectError("copy", sourceKey, err)
 }
 
-// CheckObject returns an error unless key exists and is reachable.
-func (s *Storage) CheckObject(ctx context.Context, key string) error {
-	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: &key})
-	return wrapObjectError("check", key, err)
+// GetObjectSize returns the size of key in bytes. It precedes each transfer, because its timeout is much shorter.
+func (s *Storage) GetObjectSize(ctx context.Context, key string) (int64, error) {
+	ctx, cancel := context.WithTimeout(ctx, headObjectTimeout)
+	defer cancel()
+	output, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: &key})
+	if _, isNotFound := errors.AsType[*types.NotFound](err); isNotFound {
+		err = ErrObjectNotFound
+	}
+	if err != nil {
+		return 0, wrapObjectError("get size of", key, err)
+	}
+	return aws.ToInt64(output.ContentLength), nil
 }
 
 // OpenObject streams key from offsetBytes to its end.
@@ -58,9 +70,6 @@ func (s *Storage) DeletePrefix(ctx context.Context, prefix string) error {
 func wrapObjectError(operation, key string, err error) error {
 	if err == nil {
 		return nil
-	}
-	if apiError, isAPIError := errors.AsType[smithy.APIError](err); isAPIError && apiError.ErrorCode() == "NoSuchKey" {
-		err = ErrObjectNotFound
 	}
 	return fmt.Errorf("%s key %q: %w", operation, key, err)
 }

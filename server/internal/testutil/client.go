@@ -1,6 +1,7 @@
 package testutil
 
 import (
+	"context"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -70,10 +71,12 @@ func (c *Client) NewRequest(t testing.TB, method, path, body string) *http.Reque
 	return request
 }
 
-// Send makes the request that NewRequest builds, and reads the whole response.
+// Send makes the request that NewRequest builds, and reads the whole response within WaitTimeout.
 func (c *Client) Send(t testing.TB, method, path, body string) Response {
 	t.Helper()
-	response, err := c.HTTP.Do(c.NewRequest(t, method, path, body))
+	ctx, cancel := context.WithTimeout(t.Context(), WaitTimeout)
+	defer cancel()
+	response, err := c.HTTP.Do(c.NewRequest(t, method, path, body).WithContext(ctx))
 	require.NoError(t, err)
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)

@@ -35,3 +35,9 @@ func (b *LogBuffer) String() string {
 	defer b.mutex.Unlock()
 	return b.text.String()
 }
+
+// WaitForText returns once the log contains text.
+func (b *LogBuffer) WaitForText(t testing.TB, text string) {
+	t.Helper()
+	WaitUntil(t, "the log contains "+text, func() bool { return strings.Contains(b.String(), text) })
+}
