@@ -1,18 +1,16 @@
 package postgres
 
 import (
-	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/database"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
-	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
 	"tillsight/migrations"
@@ -20,10 +18,9 @@ import (
 
 // Migrate applies the pending migrations to the database at databaseURL. Concurrent calls are serialized.
 func Migrate(databaseURL string) error {
-	// Unlike pgx.ParseConfig, this accepts the pool_* parameters in databaseURL.
-	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	poolConfig, err := parsePoolConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return err
 	}
 	files, err := iofs.New(migrations.Files, ".")
 	if err != nil {
@@ -40,46 +37,43 @@ func Migrate(databaseURL string) error {
 	if err != nil {
 		return fmt.Errorf("create migrator: %w", err)
 	}
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+	return applyMigrations(migrator, files)
+}
+
+// applyMigrations accepts a newer schema, as CheckSchema does.
+func applyMigrations(migrator *migrate.Migrate, files source.Driver) error {
+	latestVersion, err := getLatestMigrationVersion()
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	if version, _, err := migrator.Version(); err == nil && version > latestVersion {
+		return nil
+	}
+	err = migrator.Up()
+	if failure, isFailure := errors.AsType[database.Error](err); isFailure {
+		if serverError, isServerError := errors.AsType[*pgconn.PgError](failure.OrigErr); isServerError {
+			return errors.Join(fmt.Errorf("a migration failed and was rolled back: %w", serverError), restorePreviousVersion(migrator, files))
+		}
+	}
+	if err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
 }
 
-// CheckSchema returns an error if a migration is pending or has failed.
-// A newer schema is accepted, so that old replicas can restart during a rolling upgrade.
-func (d *Database) CheckSchema(ctx context.Context) error {
-	requiredVersion, err := getLatestMigrationVersion()
+// restorePreviousVersion clears the dirty flag of a migration that PostgreSQL refused, so that it can run again.
+// Each file runs as one transaction, so none of its statements was applied.
+func restorePreviousVersion(migrator *migrate.Migrate, files source.Driver) error {
+	failedVersion, _, err := migrator.Version()
 	if err != nil {
-		return fmt.Errorf("read migrations: %w", err)
-	}
-	var version uint
-	var isDirty bool
-	err = d.Pool.QueryRow(ctx, "SELECT version, dirty FROM schema_migrations").Scan(&version, &isDirty)
-	switch {
-	case err != nil && !isUnmigrated(err):
 		return fmt.Errorf("read schema version: %w", err)
-	case isDirty && version <= requiredVersion:
-		return fmt.Errorf("migration %d is still running or has failed: schema_migrations.dirty is true", version)
-	case version < requiredVersion:
-		return fmt.Errorf("schema version %d is behind required version %d: run `tillsight migrate`", version, requiredVersion)
 	}
-	return nil
-}
-
-func isUnmigrated(err error) bool {
-	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
-	return errors.Is(err, pgx.ErrNoRows) || isServerError && serverError.Code == pgerrcode.UndefinedTable
-}
-
-func getLatestMigrationVersion() (uint, error) {
-	entries, err := migrations.Files.ReadDir(".")
+	previousVersion, err := files.Prev(failedVersion)
+	if errors.Is(err, fs.ErrNotExist) {
+		return migrator.Force(database.NilVersion)
+	}
 	if err != nil {
-		return 0, err
+		return fmt.Errorf("find migration before version %d: %w", failedVersion, err)
 	}
-	migration, err := source.Parse(entries[len(entries)-1].Name())
-	if err != nil {
-		return 0, err
-	}
-	return migration.Version, nil
+	return migrator.Force(int(previousVersion))
 }

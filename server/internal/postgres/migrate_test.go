@@ -19,6 +19,31 @@ func TestMigrateIsIdempotent(t *testing.T) {
 	require.NoError(t, postgrestest.OpenURL(t, databaseURL).CheckSchema(t.Context()))
 }
 
+func TestMigrateSucceedsOnceCauseOfFailureIsRemoved(t *testing.T) {
+	t.Parallel()
+	for name, conflictingTable := range map[string]string{"first migration": "sessions", "later migration": "reviews"} {
+		t.Run(name, func(t *testing.T) {
+			databaseURL := postgrestest.CreateEmptyDatabase(t)
+			database := postgrestest.OpenURL(t, databaseURL)
+			execStatement(t, database, "CREATE TABLE "+conflictingTable+" ()")
+			require.ErrorContains(t, postgres.Migrate(databaseURL), `rolled back: ERROR: relation "`+conflictingTable+`" already exists`)
+
+			execStatement(t, database, "DROP TABLE "+conflictingTable)
+
+			require.NoError(t, postgres.Migrate(databaseURL))
+			require.NoError(t, database.CheckSchema(t.Context()))
+		})
+	}
+}
+
+func TestMigrateAcceptsNewerVersion(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.CreateDatabase(t)
+	execStatement(t, postgrestest.OpenURL(t, databaseURL), "UPDATE schema_migrations SET version = version + 1")
+
+	require.NoError(t, postgres.Migrate(databaseURL))
+}
+
 func TestCheckSchemaRejectsEmptyDatabase(t *testing.T) {
 	t.Parallel()
 	database := postgrestest.OpenURL(t, postgrestest.CreateEmptyDatabase(t))
@@ -47,7 +72,12 @@ func TestCheckSchemaAcceptsNewerVersion(t *testing.T) {
 func checkSchemaAfterUpdate(t *testing.T, assignment string) error {
 	t.Helper()
 	database := postgrestest.OpenDatabase(t)
-	_, err := database.Pool.Exec(t.Context(), "UPDATE schema_migrations SET "+assignment)
-	require.NoError(t, err)
+	execStatement(t, database, "UPDATE schema_migrations SET "+assignment)
 	return database.CheckSchema(t.Context())
+}
+
+func execStatement(t *testing.T, database *postgres.Database, statement string) {
+	t.Helper()
+	_, err := database.Pool.Exec(t.Context(), statement)
+	require.NoError(t, err)
 }
