@@ -58,6 +58,7 @@ func NewRunner(redisURL, queueName string, logger *slog.Logger, jobs ...Job) (*R
 // Run blocks until ctx is cancelled and the running tasks have ended. It outlasts Redis outages.
 func (r *Runner) Run(ctx context.Context) error {
 	redisClient := redis.NewClient(r.redisOptions)
+	redisClient.AddHook(errorDelayHook{})
 	server := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{r.queueName: 1},

@@ -92,6 +92,18 @@ func TestRunnerProcessesRowAfterRedisReturns(t *testing.T) {
 	testutil.WaitUntil(t, "the row is processed", row.isDone.Load)
 }
 
+func TestRunnerPausesBetweenCommandsThatRedisRefuses(t *testing.T) {
+	t.Parallel()
+	redisServer := miniredis.RunT(t)
+	redisServer.RequireAuth("password")
+	row := &fakeRow{}
+
+	startRunner(t, redisServer.Addr(), row)
+
+	testutil.WaitUntil(t, "a poll has failed", func() bool { return row.pollCount.Load() > 1 })
+	require.Less(t, redisServer.CommandCount(), 1000)
+}
+
 func TestNewRunnerOmitsPasswordFromURLError(t *testing.T) {
 	t.Parallel()
 
