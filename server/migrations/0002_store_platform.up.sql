@@ -110,7 +110,8 @@ CREATE INDEX alerts_feed_unreviewed ON alerts (store_id, raised_at, id) INCLUDE 
   WHERE status = 'new';
 CREATE INDEX alerts_feed_cashier ON alerts (cashier_id, raised_at, id) INCLUDE (store_id, type, status, amount_cents);
 
--- A cashier may cover a shift at another store of the same organization. The cashier search reads this table.
+-- The other stores of the organization where a cashier has worked: for a shift, or before a transfer.
+-- The cashier search reads this table.
 CREATE TABLE covering_cashiers (
   store_id uuid NOT NULL REFERENCES stores ON DELETE CASCADE,
   cashier_id uuid NOT NULL REFERENCES cashiers ON DELETE CASCADE,
@@ -134,6 +135,17 @@ END $$;
 CREATE TRIGGER record_covering_cashier AFTER INSERT OR UPDATE OF cashier_id, store_id ON transactions
 FOR EACH ROW EXECUTE FUNCTION record_covering_cashier();
 
+CREATE FUNCTION record_previous_home_store() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO covering_cashiers (store_id, cashier_id)
+  SELECT store_id, cashier_id FROM transactions WHERE store_id = OLD.store_id AND cashier_id = OLD.id LIMIT 1
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER record_previous_home_store AFTER UPDATE OF store_id ON cashiers
+FOR EACH ROW WHEN (OLD.store_id <> NEW.store_id) EXECUTE FUNCTION record_previous_home_store();
+
 CREATE FUNCTION fill_alert_cashier() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
@@ -142,6 +154,17 @@ BEGIN
 END $$;
 CREATE TRIGGER fill_cashier BEFORE INSERT OR UPDATE OF transaction_id, cashier_id ON alerts
 FOR EACH ROW EXECUTE FUNCTION fill_alert_cashier();
+
+-- A statement with several data-modifying WITH clauses can insert an alert before its transaction.
+CREATE FUNCTION fill_missing_alert_cashier() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE alerts a SET cashier_id = t.cashier_id FROM transactions t
+  WHERE a.id = NEW.id AND t.id = NEW.transaction_id AND t.cashier_id IS NOT NULL;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER fill_missing_cashier AFTER INSERT ON alerts
+FOR EACH ROW WHEN (NEW.cashier_id IS NULL) EXECUTE FUNCTION fill_missing_alert_cashier();
 
 CREATE FUNCTION propagate_transaction_cashier() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -152,7 +175,8 @@ END $$;
 CREATE TRIGGER propagate_cashier AFTER UPDATE OF cashier_id ON transactions
 FOR EACH ROW WHEN (OLD.cashier_id IS DISTINCT FROM NEW.cashier_id) EXECUTE FUNCTION propagate_transaction_cashier();
 
-REVOKE EXECUTE ON FUNCTION record_covering_cashier, fill_alert_cashier, propagate_transaction_cashier FROM PUBLIC;
+REVOKE EXECUTE ON FUNCTION record_covering_cashier, record_previous_home_store, fill_alert_cashier,
+  fill_missing_alert_cashier, propagate_transaction_cashier FROM PUBLIC;
 
 -- An alert with the fields of a feed row. Its clip is the first ready one, else a processing one, else a failed one.
 CREATE VIEW alert_details AS

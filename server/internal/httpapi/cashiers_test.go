@@ -65,6 +65,17 @@ func TestCoveringCashierIsListedOnceUnderAccessibleStore(t *testing.T) {
 	require.Equal(t, []openapi.Cashier{buildCashierItem(cashier, homeStore)}, listCashiers(t, districtManager, "").Items)
 }
 
+func TestTransferredCashierIsStillListedAtPreviousStore(t *testing.T) {
+	t.Parallel()
+	server, previousStore, client := startWithReviewer(t)
+	cashier := server.CreateCashier(t, previousStore, "Dana Ortiz")
+	server.CreateAlert(t, previousStore, func(alert *testutil.Alert) { alert.CashierID = &cashier.ID })
+
+	server.Exec(t, "UPDATE cashiers SET store_id = $1", server.CreateStore(t).ID)
+
+	require.Equal(t, []openapi.Cashier{buildCashierItem(cashier, previousStore)}, listCashiers(t, client, "").Items)
+}
+
 func TestCashierSearchPagesThroughRepeatedLongNames(t *testing.T) {
 	t.Parallel()
 	server, store, client := startWithReviewer(t)
