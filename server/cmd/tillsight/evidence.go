@@ -62,6 +62,9 @@ func newListEvidenceCommand(environment environment) *cobra.Command {
 		Short: "List an organization's packages, newest first, without their links",
 		Args:  cobra.NoArgs,
 		RunE: environment.withDatabase(func(command *cobra.Command, _ []string, database *postgres.Database) error {
+			if err := provisioning.CheckOrganization(command.Context(), database.Queries, params.OrgID); err != nil {
+				return err
+			}
 			if command.Flags().Changed("user") {
 				user, err := provisioning.FindUser(command.Context(), database, filter.user, filter.phoneRegion)
 				if err != nil {

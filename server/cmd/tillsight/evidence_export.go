@@ -25,7 +25,7 @@ func newExportEvidenceCommand(environment environment) *cobra.Command {
 		Long: "Write a package's ZIP with its access log, and print the file's path.\n\n" +
 			"The package may be active, expired or revoked. This command also needs the server's S3_* variables.",
 		Example: `  tillsight evidence export "$PACKAGE_ID" --output case-1042.zip`,
-		Args:    cobra.ExactArgs(1),
+		Args:    requireOneArgument,
 		RunE: environment.withDatabase(func(command *cobra.Command, args []string, database *postgres.Database) error {
 			s3Config, err := env.ParseAsWithOptions[config.S3](env.Options{Environment: env.ToMap(environment)})
 			if err != nil {

@@ -46,5 +46,7 @@ func TestCommandsRefuseUnknownOrganization(t *testing.T) {
 	cli.orgID = uuid.NewString()
 
 	require.ErrorContains(t, cli.updateOrganization(t, "--name", "Lakeside Markets").err, "no organization has id "+cli.orgID)
-	require.ErrorContains(t, cli.run(t, "users", "list", "--org", cli.orgID).err, "no organization has id "+cli.orgID)
+	for _, resource := range []string{"stores", "users", "evidence"} {
+		require.ErrorContains(t, cli.run(t, resource, "list", "--org", cli.orgID).err, "no organization has id "+cli.orgID, resource)
+	}
 }

@@ -95,6 +95,16 @@ func TestImportUsersEscapesFormulaInPasswordsFile(t *testing.T) {
 	require.Equal(t, "'=Bob Ray", readPasswordRecords(t, passwordsPath)[1][0])
 }
 
+func TestPasswordsFileStartsWithByteOrderMark(t *testing.T) {
+	t.Parallel()
+
+	_, passwordsPath := startCLIWithStores(t).importUsers(t, usersCSV)
+
+	content, err := os.ReadFile(passwordsPath)
+	require.NoError(t, err)
+	require.Regexp(t, "^\ufeffname,phone,password\n", string(content))
+}
+
 func TestImportUsersShowsHashingProgress(t *testing.T) {
 	t.Parallel()
 

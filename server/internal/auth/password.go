@@ -2,7 +2,10 @@ package auth
 
 import (
 	"cmp"
+	"errors"
 	"fmt"
+	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
@@ -16,8 +19,11 @@ const (
 	dummyPasswordHash = "$2a$10$N9qo8uLOickgx2ZMRZoMyeIjZAgcfl7p92ldGxad68LJZdL17lhWy"
 )
 
-// ValidatePassword returns an error if password is too short or too long to be stored.
-func ValidatePassword(password string) error {
+// validatePassword refuses a password that is too short, too long, or impossible to type in the app.
+func validatePassword(password string) error {
+	if !utf8.ValidString(password) || strings.ContainsFunc(password, unicode.IsControl) {
+		return errors.New("password contains a control character or text that is not UTF-8")
+	}
 	if length := utf8.RuneCountInString(password); length < minPasswordLength {
 		return fmt.Errorf("password has %d characters, expected at least %d", length, minPasswordLength)
 	}
@@ -29,7 +35,7 @@ func ValidatePassword(password string) error {
 
 // HashPassword validates password and returns the value for user_profiles.password_hash.
 func HashPassword(password string) (string, error) {
-	if err := ValidatePassword(password); err != nil {
+	if err := validatePassword(password); err != nil {
 		return "", err
 	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)

@@ -18,6 +18,15 @@ func TestHashPasswordRejectsLengthOutsideLimits(t *testing.T) {
 	require.EqualError(t, longErr, "password has 74 bytes, expected at most 72")
 }
 
+func TestHashPasswordRejectsTextInAnotherEncoding(t *testing.T) {
+	t.Parallel()
+	for encoding, password := range map[string]string{"Latin-1": "contrase\xf1a", "UTF-16": "p\x00a\x00s\x00s\x00"} {
+		_, err := HashPassword(password)
+
+		require.ErrorContains(t, err, "not UTF-8", encoding)
+	}
+}
+
 func TestVerifyPasswordRejectsBytesAfterBcryptLimit(t *testing.T) {
 	t.Parallel()
 	password := strings.Repeat("a", maxPasswordBytes)

@@ -3,7 +3,6 @@ package evidence
 import (
 	"bytes"
 	"context"
-	"encoding/csv"
 	"fmt"
 	"time"
 
@@ -47,8 +46,7 @@ func (s *Service) encodeAccessLog(ctx context.Context, packageID uuid.UUID) ([]b
 			spreadsheet.EscapeFormula(access.UserAgent),
 		})
 	}
-	// Excel reads UTF-8 only after a byte-order mark.
-	output := bytes.NewBufferString("\uFEFF")
-	err = csv.NewWriter(output).WriteAll(records)
+	var output bytes.Buffer
+	err = spreadsheet.WriteRows(&output, records)
 	return output.Bytes(), err
 }

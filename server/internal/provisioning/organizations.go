@@ -44,14 +44,14 @@ func UpdateOrganization(ctx context.Context, database *postgres.Database, orgID 
 		}
 		params.RecordsEmail = &recordsEmail
 	}
-	if err := lockOrganization(ctx, database.Queries, orgID); err != nil {
+	if err := CheckOrganization(ctx, database.Queries, orgID); err != nil {
 		return err
 	}
 	return database.UpdateOrganization(ctx, params)
 }
 
-// lockOrganization fails if the organization does not exist. Inside a transaction, it also serializes imports.
-func lockOrganization(ctx context.Context, queries *postgres.Queries, orgID uuid.UUID) error {
+// CheckOrganization fails if the organization does not exist. Inside a transaction, its row lock also serializes imports.
+func CheckOrganization(ctx context.Context, queries *postgres.Queries, orgID uuid.UUID) error {
 	rowCount, err := queries.LockOrganization(ctx, orgID)
 	if err != nil {
 		return fmt.Errorf("read organization %s: %w", orgID, err)

@@ -3,7 +3,6 @@ package provisioning
 import (
 	"context"
 	"crypto/rand"
-	"encoding/csv"
 	"errors"
 	"fmt"
 	"os"
@@ -99,7 +98,7 @@ func writePasswords(file *os.File, users []User, passwords []string) error {
 	for index, user := range users {
 		records = append(records, []string{spreadsheet.EscapeFormula(user.DisplayName), user.Phone, passwords[index]})
 	}
-	if err := errors.Join(csv.NewWriter(file).WriteAll(records), file.Sync()); err != nil {
+	if err := errors.Join(spreadsheet.WriteRows(file, records), file.Sync()); err != nil {
 		return fmt.Errorf("write generated passwords: %w", err)
 	}
 	return nil

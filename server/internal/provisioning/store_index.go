@@ -20,7 +20,7 @@ type Store = postgres.ListOrganizationStoresRow
 
 // ListStores returns an organization's stores in the order of their codes.
 func ListStores(ctx context.Context, queries *postgres.Queries, orgID uuid.UUID) ([]Store, error) {
-	if err := lockOrganization(ctx, queries, orgID); err != nil {
+	if err := CheckOrganization(ctx, queries, orgID); err != nil {
 		return nil, err
 	}
 	return queries.ListOrganizationStores(ctx, orgID)

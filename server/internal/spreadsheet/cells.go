@@ -1,9 +1,6 @@
 package spreadsheet
 
-import (
-	"regexp"
-	"strings"
-)
+import "regexp"
 
 var (
 	scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+[eE]\+?|[eE]\+)\d+$`)
@@ -23,12 +20,4 @@ func RemoveNumberFormat(text string) string {
 		return text
 	}
 	return nonDigitPattern.ReplaceAllString(match[1], "")
-}
-
-// EscapeFormula prefixes an apostrophe to text that a spreadsheet program would evaluate as a formula.
-func EscapeFormula(text string) string {
-	if strings.IndexAny(text, "=+-@\t\r") == 0 {
-		return "'" + text
-	}
-	return text
 }
