@@ -4,6 +4,7 @@ package postgres
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -73,6 +74,10 @@ func (d *Database) RunInSnapshot(ctx context.Context, run func(*Queries) error) 
 
 // parsePoolConfig applies the defaults that databaseURL does not override.
 func parsePoolConfig(databaseURL string) (*pgxpool.Config, error) {
+	// pgx would read the rest of such a password as the host name, and quote it in its error.
+	if strings.Contains(databaseURL, "://") && strings.Count(databaseURL, "@") > 1 {
+		return nil, errors.New(`DATABASE_URL contains more than one "@": write each one in a user name or password as %40`)
+	}
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
