@@ -15,12 +15,12 @@ import (
 )
 
 // startDemo seeds the database and starts the store platform simulator. The returned function stops it.
-func startDemo(ctx context.Context, config config.Config, logger *slog.Logger) (func(), error) {
-	database, err := postgres.Open(ctx, config.DatabaseURL)
+func startDemo(ctx context.Context, serverConfig config.Config, logger *slog.Logger) (func(), error) {
+	database, err := postgres.Open(ctx, serverConfig.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
-	platform, err := seedDatabase(ctx, database, config)
+	platform, err := seedDatabase(ctx, database, serverConfig)
 	if err != nil {
 		database.Close()
 		return nil, err
@@ -42,7 +42,7 @@ func startDemo(ctx context.Context, config config.Config, logger *slog.Logger) (
 	}, nil
 }
 
-func seedDatabase(ctx context.Context, database *postgres.Database, config config.Config) (*demo.Platform, error) {
+func seedDatabase(ctx context.Context, database *postgres.Database, serverConfig config.Config) (*demo.Platform, error) {
 	content, err := os.ReadFile(testLoginsPath)
 	if err != nil {
 		return nil, fmt.Errorf("read test logins: %w", err)
@@ -51,7 +51,7 @@ func seedDatabase(ctx context.Context, database *postgres.Database, config confi
 	if err := json.Unmarshal(content, &logins); err != nil {
 		return nil, fmt.Errorf("parse %s: %w", testLoginsPath, err)
 	}
-	platform, err := demo.NewPlatform(database, config.S3)
+	platform, err := demo.NewPlatform(database, serverConfig.S3)
 	if err != nil {
 		return nil, err
 	}

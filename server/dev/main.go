@@ -18,13 +18,13 @@ import (
 )
 
 func main() {
-	if err := run(); err != nil {
+	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
 	}
 }
 
-func run() error {
+func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
@@ -43,18 +43,18 @@ func run() error {
 	if err != nil {
 		return err
 	}
-	config, err := environment.loadConfig()
+	serverConfig, err := environment.loadConfig()
 	if err != nil {
 		return err
 	}
-	application, err := app.New(ctx, config, app.Dependencies{Logger: logger, Now: time.Now})
+	application, err := app.New(ctx, serverConfig, app.Dependencies{Logger: logger, Now: time.Now})
 	if err != nil {
 		return err
 	}
 	defer application.Close()
 
 	if !settings.isEmpty {
-		stopDemo, err := startDemo(ctx, config, logger)
+		stopDemo, err := startDemo(ctx, serverConfig, logger)
 		if err != nil {
 			return err
 		}
