@@ -24,6 +24,7 @@ describe.each([
     { text: 'textSecondary', fill: 'background' },
     { text: 'textSecondary', fill: 'primaryContainer' },
     { text: 'primaryText', fill: 'surface' },
+    { text: 'primaryText', fill: 'surfaceRaised' },
   ])('meets WCAG AA for $text on $fill', ({ text, fill }) => {
     expect(computeContrastRatio(colors[text], colors[fill])).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
   });

@@ -2,6 +2,7 @@ export const lightColors = {
   background: '#F9FAFB',
   surface: '#FFFFFF',
   surfaceMuted: '#F3F4F6',
+  surfaceRaised: '#FFFFFF',
   borderSubtle: '#EEF0F3',
   border: '#E5E7EB',
   borderControl: '#868F9D',
@@ -37,6 +38,7 @@ export const darkColors: Record<ColorName, string> = {
   background: '#0B0F19',
   surface: '#161D2B',
   surfaceMuted: '#1F2937',
+  surfaceRaised: '#344052',
   borderSubtle: '#252F3F',
   border: '#374151',
   borderControl: '#6B7280',
@@ -62,6 +64,7 @@ export const darkColors: Record<ColorName, string> = {
 /** Text and fill pairs with a contrast ratio of at least 4.5 in both palettes. Each alert type is a tone. */
 export const TONES = {
   neutral: { text: 'textSecondary', fill: 'surfaceMuted' },
+  contrast: { text: 'textPrimary', fill: 'border' },
   primary: { text: 'primaryText', fill: 'primaryContainer' },
   success: { text: 'successText', fill: 'successContainer' },
   error: { text: 'errorText', fill: 'errorContainer' },

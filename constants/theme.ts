@@ -22,7 +22,7 @@ function createTextStyle(
 export const TYPOGRAPHY = {
   display: createTextStyle(32, 38, '800', -0.8),
   title: createTextStyle(28, 34, '800', -0.6),
-  figure: { ...createTextStyle(24, 30, '800', -0.4), fontVariant: ['tabular-nums'] },
+  figure: createTextStyle(24, 30, '800', -0.4),
   header: createTextStyle(18, 24, '700', -0.2),
   amount: { ...createTextStyle(16, 21, '800'), fontVariant: ['tabular-nums'] },
   subtitle: createTextStyle(16, 21, '700', -0.2),

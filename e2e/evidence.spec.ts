@@ -31,7 +31,7 @@ test('a processing clip blocks evidence until it is ready', async ({ page, store
   const createButton = page.getByRole('button', { name: 'Create evidence link' });
   await expect(clipCard).toContainText('Processing…');
   await expect(createButton).toBeDisabled();
-  await expect(page.getByText('once a clip has finished processing')).toBeVisible();
+  await expect(page.getByText('need a finished clip')).toBeVisible();
 
   await setClipStatus(clips[0].id, 'ready');
 

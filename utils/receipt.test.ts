@@ -36,8 +36,17 @@ describe('buildReceiptRows', () => {
       { title: 'Tax', amount: '$0.23' },
       { title: 'Total', amount: '$15.90' },
       { title: 'Cash', amount: '$20.00' },
-      { title: 'Cash', amount: '-$4.10' },
+      { title: 'Change', amount: '-$4.10' },
     ]);
+  });
+
+  it('labels the cash payout of a refund as cash', () => {
+    const transaction = buildTransaction({
+      total_cents: -410,
+      tenders: [{ id: 'payout', kind: 'cash', amount_cents: -410 }],
+    });
+
+    expect(buildReceiptRows(transaction).at(-1)).toMatchObject({ title: 'Cash', amount: '-$4.10' });
   });
 
   it('shows the original price of an overridden line', () => {

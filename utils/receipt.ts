@@ -54,11 +54,13 @@ function buildSumRow(kind: 'tax' | 'total', amountCents: number, currency: strin
   return { id: kind, kind, title: i18n.t(`transaction.receipt.${kind}`), amount: formatAmount(amountCents, currency) };
 }
 
-function buildTenderRow(tender: Tender, currency: string): ReceiptRow {
+function buildTenderRow(tender: Tender, totalCents: number, currency: string): ReceiptRow {
+  // On a refund, negative cash is the payout.
+  const isChange = tender.kind === 'cash' && tender.amount_cents < 0 && totalCents >= 0;
   return {
     id: tender.id,
     kind: 'tender',
-    title: i18n.t(`transaction.receipt.tenders.${tender.kind}`),
+    title: i18n.t(`transaction.receipt.tenders.${isChange ? 'change' : tender.kind}`),
     amount: formatAmount(tender.amount_cents, currency),
   };
 }
@@ -68,7 +70,7 @@ export function buildReceiptRows({ lines, tenders, tax_cents, total_cents, curre
     ...(lines.length === 0 ? [buildNoItemsRow()] : lines.map((line) => buildLineRow(line, currency))),
     ...(tax_cents === null ? [] : [buildSumRow('tax', tax_cents, currency)]),
     buildSumRow('total', total_cents, currency),
-    ...tenders.map((tender) => buildTenderRow(tender, currency)),
+    ...tenders.map((tender) => buildTenderRow(tender, total_cents, currency)),
   ];
 }
 

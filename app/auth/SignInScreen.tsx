@@ -4,17 +4,20 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { Brand } from '@/components/auth/Brand';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
-import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
+  const isShortWindow = useIsShortWindow();
+
   useEffect(() => {
     // The form is the last child, so this puts both fields and the button above the keyboard.
     const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
@@ -22,17 +25,11 @@ export function SignInScreen(): ReactElement {
   }, []);
 
   return (
-    <Screen background="surface">
+    <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
           <Content $gap={SPACING.section} $bottomInset={insets.bottom}>
-            <Brand $gap={8}>
-              <Logo size={84} />
-              <AppText variant="title">{t('common.appName')}</AppText>
-              <AppText variant="overline" color="primaryText" align="center">
-                {t('signIn.tagline')}
-              </AppText>
-            </Brand>
+            <Brand isCompact={isShortWindow} />
             <Column $gap={8}>
               <AppText role="heading" variant="display">
                 {t('signIn.title')}
@@ -54,9 +51,4 @@ const styles = StyleSheet.create({
 
 const Content = styled(Column)<{ $bottomInset: number }>`
   padding: ${SPACING.section}px ${SPACING.section}px ${({ $bottomInset }) => $bottomInset + 8}px;
-`;
-
-const Brand = styled(Column)`
-  align-items: center;
-  padding-bottom: 16px;
 `;

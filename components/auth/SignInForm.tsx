@@ -1,14 +1,15 @@
 import { getLocales } from 'expo-localization';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Fill, Row } from '@/components/ui/Layout';
+import { Column, Fill, WrappingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useSignIn } from '@/hooks/useSignIn';
 import { getCountry } from '@/utils/countries';
 import { parsePhoneInput } from '@/utils/phoneNumber';
@@ -16,9 +17,13 @@ import { parsePhoneInput } from '@/utils/phoneNumber';
 import { CountryPicker } from './CountryPicker';
 import { ForgotPasswordLink } from './ForgotPasswordLink';
 
+/** With less room than this beside the country picker, the field moves below it. */
+const MIN_PHONE_FIELD_WIDTH = 136;
+
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
   const { signIn, isPending, failure } = useSignIn();
+  const { fontScale } = useWindowDimensions();
   const passwordRef = useRef<TextInput>(null);
   const [country, setCountry] = useState(() => getCountry(getLocales()[0].regionCode));
   const [phoneInput, setPhoneInput] = useState('');
@@ -45,9 +50,9 @@ export function SignInForm(): ReactElement {
   return (
     <Column $gap={16}>
       <FormField label={t('signIn.phone')} error={phoneError}>
-        <Row $gap={8}>
+        <WrappingRow $gap={8}>
           <CountryPicker country={country} onChange={setCountry} />
-          <Fill>
+          <Fill style={{ minWidth: MIN_PHONE_FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.content) }}>
             <TextField
               aria-label={t('signIn.phone')}
               value={phoneInput}
@@ -61,7 +66,7 @@ export function SignInForm(): ReactElement {
               submitBehavior="submit"
             />
           </Fill>
-        </Row>
+        </WrappingRow>
       </FormField>
       <FormField label={t('signIn.password')} error={passwordError}>
         <TextField

@@ -9,11 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { PaddedCard } from '@/components/ui/Card';
 import { ClipThumbnail } from '@/components/ui/ClipThumbnail';
-import { Fill, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { Divider, Fill, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
+import { NO_BREAK_SPACE } from '@/constants/text';
 import { SPACING } from '@/constants/theme';
 import { useEvidenceSharing } from '@/hooks/evidence/useEvidenceSharing';
+import { useRowLayout } from '@/hooks/useRowLayout';
 import { formatLinkEnd, formatLinkUsage, getPackageStatus } from '@/utils/evidencePackage';
 import { formatStoreDate } from '@/utils/storeTime';
 
@@ -27,28 +29,31 @@ interface EvidenceCardProps {
 
 export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCardProps): ReactElement {
   const { t } = useTranslation();
+  const { showsDecoration } = useRowLayout();
   const { shareLink, shareZip, isPreparingZip } = useEvidenceSharing(evidencePackage);
   const { title, store_name: storeName, transaction_deleted: isTransactionDeleted } = evidencePackage;
   const status = getPackageStatus(evidencePackage);
   const statusLabel = t(`evidence.status.${status}`);
   const isActive = status === 'active';
   const createdDate = formatStoreDate(evidencePackage.created_at, evidencePackage.created_at_zone);
-  const dates = `${t('evidence.dates.created', { date: createdDate })} · ${formatLinkEnd(evidencePackage)}`;
+  const dates = [t('evidence.dates.created', { date: createdDate }), formatLinkEnd(evidencePackage)];
 
   return (
     <EvidenceCardFrame testID="evidence-card">
       <Summary
-        aria-label={`${title}, ${statusLabel}, ${storeName}, ${dates}`}
+        aria-label={[title, statusLabel, storeName, ...dates].join(', ')}
         accessibilityHint={t('evidence.list.openTransactionHint')}
         disabled={isTransactionDeleted}
         onPress={() => onOpen(evidencePackage)}
       >
-        <Thumbnail
-          status="ready"
-          clipId={evidencePackage.clip_ids[0]}
-          thumbnailUrl={evidencePackage.thumbnail_url}
-          $isActive={isActive}
-        />
+        {showsDecoration && (
+          <Thumbnail
+            status="ready"
+            clipId={evidencePackage.clip_ids[0]}
+            thumbnailUrl={evidencePackage.thumbnail_url}
+            $isActive={isActive}
+          />
+        )}
         <Fill $gap={4}>
           <AppText variant="label">{title}</AppText>
           <WrappingRow $gap={6}>
@@ -57,13 +62,12 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
               {storeName}
             </ShrinkingText>
           </WrappingRow>
-          <Caption>{dates}</Caption>
+          <Caption>{dates.map((date) => date.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}</Caption>
         </Fill>
       </Summary>
-      <Row $gap={8}>
-        <ShrinkingText variant="caption" color="textSecondary">
-          {formatLinkUsage(evidencePackage)}
-        </ShrinkingText>
+      <Divider />
+      <WrappingRow $gap={8}>
+        <Usage $minWidth={showsDecoration ? 120 : 220}>{formatLinkUsage(evidencePackage)}</Usage>
         <ZipAction>
           <Button
             isCompact
@@ -74,7 +78,7 @@ export function EvidenceCard({ evidencePackage, onOpen, onRevoke }: EvidenceCard
             onPress={shareZip}
           />
         </ZipAction>
-      </Row>
+      </WrappingRow>
       {isTransactionDeleted && <Notice tone="neutral" icon="archive" message={t('evidence.list.transactionDeleted')} />}
       {isActive && (
         <WrappingRow $gap={8}>
@@ -107,7 +111,7 @@ export const EvidenceCardFrame = styled(PaddedCard)`
 
 const Summary = styled(Touchable)`
   flex-direction: row;
-  align-items: center;
+  align-items: flex-start;
   gap: 12px;
 `;
 
@@ -117,7 +121,12 @@ const Thumbnail = styled(ClipThumbnail)<{ $isActive: boolean }>`
   opacity: ${({ $isActive }) => ($isActive ? 1 : 0.45)};
 `;
 
+const Usage = styled(Caption)<{ $minWidth: number }>`
+  flex: 1;
+  min-width: ${({ $minWidth }) => $minWidth}px;
+`;
+
 // The negative margins let the touch target extend into the card's spacing.
 const ZipAction = styled.View`
-  margin: -10px -12px -10px auto;
+  margin: -10px -12px;
 `;

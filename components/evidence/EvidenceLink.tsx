@@ -39,7 +39,7 @@ export function EvidenceLink({ evidencePackage }: EvidenceLinkProps): ReactEleme
       <UrlRow $gap={10}>
         <Icon name="link" size={16} />
         <Fill>
-          <AppText selectable variant="caption">
+          <AppText selectable numberOfLines={1} ellipsizeMode="middle">
             {evidencePackage.url}
           </AppText>
         </Fill>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Fill, Row } from '@/components/ui/Layout';
+import { Divider, Fill, Row } from '@/components/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS, SIZE } from '@/constants/theme';
 
@@ -20,6 +20,7 @@ export function EvidenceListSkeleton(): ReactElement {
               <SkeletonBlock $width="55%" $height={11} />
             </Fill>
           </Row>
+          <Divider />
           <SkeletonBlock $width="45%" $height={24} $radius={RADIUS.pill} />
           <SkeletonBlock $width="100%" $height={SIZE.touchTarget} $radius={RADIUS.input} />
         </EvidenceCardFrame>

@@ -117,8 +117,8 @@ describe('form', () => {
 
   it.each([
     { isOnline: false, status: 'ready', reason: 'Connect to create an evidence link.' },
-    { isOnline: true, status: 'processing', reason: /once a clip has finished processing/ },
-    { isOnline: true, status: 'failed', reason: /needs a clip/ },
+    { isOnline: true, status: 'processing', reason: /need a finished clip/ },
+    { isOnline: true, status: 'failed', reason: /need a playable clip/ },
   ] as const)('disables Create with the reason $reason', ({ isOnline, status, reason }) => {
     onlineManager.setOnline(isOnline);
 

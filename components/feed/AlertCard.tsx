@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 /** The frame that a feed row and its skeleton share. */
 export const AlertCard = styled(Card)`
   flex-direction: row;
-  align-items: center;
+  align-items: flex-start;
   gap: 12px;
   margin-bottom: ${SPACING.list}px;
   padding: 10px 12px 10px 10px;

@@ -15,6 +15,7 @@ import type { RootNavigation } from '@/constants/routes';
 import { RADIUS } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useRowLayout } from '@/hooks/useRowLayout';
+import { formatCashierLine } from '@/utils/formatCashierLine';
 import { formatAmount } from '@/utils/money';
 import { formatRelativeTime, formatStoreDateTime } from '@/utils/storeTime';
 
@@ -25,14 +26,13 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
   const navigation = useNavigation<RootNavigation>();
   const { thumbnailSize, isLargeText, isCompact } = useRowLayout();
   const amount = formatAmount(alert.amount_cents, alert.currency);
-  const cashierName = alert.cashier_name ?? t('common.noCashier');
   const clipStatus = alert.clip_status ?? 'missing';
   const labelParts = [
     t(`common.alertTypes.${alert.type}`),
     amount,
     alert.store_name,
     alert.register_label,
-    cashierName,
+    alert.cashier_name ?? t('common.noCashier'),
     formatStoreDateTime(alert.raised_at, alert.raised_at_zone),
     ...(clipStatus === 'ready' ? [] : [t(`common.clip.${clipStatus}`)]),
     t(`common.alertStatus.${alert.status}`),
@@ -53,13 +53,13 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
           thumbnailUrl={alert.thumbnail_url}
           style={thumbnailSize}
         />
-        <Fill $gap={4}>
+        <Texts $gap={4}>
           <Line $wraps>
             <AlertTypeBadge type={alert.type} />
             <ShrinkingText variant="amount">{amount}</ShrinkingText>
           </Line>
           <Line $wraps={false}>
-            <ShrinkingText variant="subtitle" numberOfLines={isLargeText ? 3 : 1}>
+            <ShrinkingText variant="subtitle" numberOfLines={isLargeText ? undefined : 1} ellipsizeMode="middle">
               {alert.store_name}
             </ShrinkingText>
             {alert.status === 'reviewed' ? (
@@ -68,15 +68,10 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
               <UnreviewedDot />
             )}
           </Line>
-          <RowLine
-            variant="caption"
-            color="textSecondary"
-            text={`${alert.register_label} · ${cashierName}`}
-            isStacked={isCompact}
-          >
+          <RowLine variant="caption" color="textSecondary" text={formatCashierLine(alert)} isStacked={isCompact}>
             <RelativeTime instant={alert.raised_at} />
           </RowLine>
-        </Fill>
+        </Texts>
       </AlertCard>
     </Touchable>
   );
@@ -86,6 +81,10 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
 function RelativeTime({ instant }: { instant: string }): ReactElement {
   return <Caption>{formatRelativeTime(instant, useNow())}</Caption>;
 }
+
+const Texts = styled(Fill)`
+  align-self: center;
+`;
 
 const Line = styled(Row)<{ $wraps: boolean }>`
   flex-wrap: ${({ $wraps }) => ($wraps ? 'wrap' : 'nowrap')};

@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, ChromeTextScale } from '@/components/ui/AppText';
+import { Tile, TileRing } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { LockMethod } from '@/services/biometricService';
 
 import { LockMethodIcon } from './LockMethodIcon';
@@ -23,16 +25,18 @@ interface LockLayoutProps extends PropsWithChildren {
 export function LockLayout({ method, title, message, actions, children }: LockLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const tileSize = isShortWindow ? 76 : 96;
   useAnnouncement(message);
   return (
     <Screen>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
-        <Section $gap={SPACING.section}>
-          <IconRing aria-hidden>
-            <IconFill>
+        <Section $gap={isShortWindow ? 16 : SPACING.section}>
+          <TileRing aria-hidden $tone="primary" $tileSize={tileSize}>
+            <Tile $tone="primary" $size={tileSize}>
               <LockMethodIcon method={method} color={colors.primaryIcon} />
-            </IconFill>
-          </IconRing>
+            </Tile>
+          </TileRing>
           <Column $gap={8}>
             <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
               {title}
@@ -45,7 +49,7 @@ export function LockLayout({ method, title, message, actions, children }: LockLa
         </Section>
       </ScrollView>
       <Section $gap={8} style={{ marginBottom: insets.bottom }}>
-        {actions}
+        <ChromeTextScale>{actions}</ChromeTextScale>
       </Section>
     </Screen>
   );
@@ -58,18 +62,4 @@ const Section = styled(Column)`
   width: 100%;
   max-width: 440px;
   padding: 12px ${SPACING.section}px;
-`;
-
-const IconRing = styled.View`
-  align-self: center;
-  padding: 10px;
-  border-width: 2px;
-  border-color: ${({ theme }) => theme.colors.primaryContainer};
-  border-radius: 42px;
-`;
-
-const IconFill = styled.View`
-  padding: 22px;
-  border-radius: 30px;
-  background-color: ${({ theme }) => theme.colors.primaryContainer};
 `;

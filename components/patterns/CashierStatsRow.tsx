@@ -38,7 +38,7 @@ export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowPr
 
   return (
     <Container aria-label={accessibilityLabel} onPress={() => onPress(stats)}>
-      <Row $gap={8}>
+      <Heading $gap={8}>
         <Identity $gap={8}>
           <Names>
             <AppText variant="label">{cashier.name}</AppText>
@@ -47,7 +47,7 @@ export function CashierStatsRow({ stats, alertType, onPress }: CashierStatsRowPr
           {isUnusuallyHigh && <Badge tone="primary" label={t('patterns.unusuallyHigh')} />}
         </Identity>
         {rateRatio !== null && <AppText variant="amount">{formatRateRatio(rateRatio)}</AppText>}
-      </Row>
+      </Heading>
       {rateRatio !== null && <RateBar rateRatio={rateRatio} isHighlighted={isUnusuallyHigh} />}
       <Row $gap={8}>
         <Fill $gap={2}>
@@ -65,8 +65,13 @@ const Container = styled(Touchable)`
   padding: ${SPACING.card}px;
 `;
 
+const Heading = styled(Row)`
+  align-items: flex-start;
+`;
+
 const Identity = styled(WrappingRow)`
   flex: 1;
+  align-items: flex-start;
 `;
 
 const Names = styled(Column)`

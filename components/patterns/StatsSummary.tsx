@@ -6,7 +6,7 @@ import type { AlertType, CashierStatsPage } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
 import { PaddedCard } from '@/components/ui/Card';
-import { Column, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
+import { Column, Divider, Row, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { formatAmounts } from '@/utils/patterns/describeStats';
@@ -26,17 +26,20 @@ export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactEle
   const { t } = useTranslation();
   return (
     <Container $gap={12}>
-      <Cards $gap={SPACING.list}>
-        <FigureCard
-          label={t(`patterns.countLabels.${alertType ?? 'all'}`)}
-          figure={totals?.alert_count.toLocaleString('en-US')}
-        />
-        <FigureCard
-          label={t(`patterns.amountLabels.${alertType ?? 'all'}`)}
-          figure={totals && (formatAmounts(totals.amounts).join('\n') || NO_AMOUNT)}
-        />
-      </Cards>
-      <Caption>{t('patterns.method')}</Caption>
+      <PaddedCard $gap={12}>
+        <Figures>
+          <Figure
+            label={t(`patterns.countLabels.${alertType ?? 'all'}`)}
+            figure={totals?.alert_count.toLocaleString('en-US')}
+          />
+          <Figure
+            label={t(`patterns.amountLabels.${alertType ?? 'all'}`)}
+            figure={totals && (formatAmounts(totals.amounts).join('\n') || NO_AMOUNT)}
+          />
+        </Figures>
+        <Divider />
+        <Caption>{t('patterns.method')}</Caption>
+      </PaddedCard>
       <Row $gap={8}>
         <LegendSample>
           <RateBar rateRatio={2.5} isHighlighted={false} />
@@ -49,9 +52,9 @@ export function StatsSummary({ totals, alertType }: StatsSummaryProps): ReactEle
   );
 }
 
-function FigureCard({ label, figure }: { label: string; figure: string | undefined }): ReactElement {
+function Figure({ label, figure }: { label: string; figure: string | undefined }): ReactElement {
   return (
-    <GrowingCard $gap={2}>
+    <FigureColumn $gap={2}>
       <Caption>{label}</Caption>
       {figure === undefined ? (
         <Skeleton>
@@ -60,7 +63,7 @@ function FigureCard({ label, figure }: { label: string; figure: string | undefin
       ) : (
         <AppText variant="figure">{figure}</AppText>
       )}
-    </GrowingCard>
+    </FigureColumn>
   );
 }
 
@@ -72,11 +75,13 @@ const LegendSample = styled.View`
   width: 44px;
 `;
 
-const Cards = styled(WrappingRow)`
-  align-items: stretch;
+const Figures = styled(WrappingRow)`
+  align-items: flex-start;
+  column-gap: 20px;
+  row-gap: 8px;
 `;
 
-const GrowingCard = styled(PaddedCard)`
+const FigureColumn = styled(Column)`
   flex-grow: 1;
   max-width: 100%;
 `;

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 
 import type { Transaction } from '@/api/types';
 import { ReceiptRowView } from '@/components/receipt/ReceiptRowView';
 import { Button } from '@/components/ui/Button';
+import { Fill } from '@/components/ui/Layout';
 import type { RootNavigation } from '@/constants/routes';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useAutoScroll } from '@/hooks/player/useAutoScroll';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { selectActiveMarker } from '@/store/playbackStore';
@@ -35,24 +37,26 @@ export function PlayerReceipt({ transaction }: { transaction: Transaction }): Re
   );
 
   return (
-    <FlashList
-      testID="player-receipt"
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => (
-        <ReceiptRowView
-          row={item}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
-          isHighlighted={item.id === activeRowId}
-          onPress={markersByRowId.has(item.id) ? handleRowPress : undefined}
-        />
-      )}
-      contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: 4 }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListFooterComponent={<DetailLink transactionId={transaction.id} />}
-      {...autoScrollProps}
-    />
+    <Viewport>
+      <FlashList
+        testID="player-receipt"
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item, index }) => (
+          <ReceiptRowView
+            row={item}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            isHighlighted={item.id === activeRowId}
+            onPress={markersByRowId.has(item.id) ? handleRowPress : undefined}
+          />
+        )}
+
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={<DetailLink transactionId={transaction.id} />}
+        {...autoScrollProps}
+      />
+    </Viewport>
   );
 }
 
@@ -68,3 +72,11 @@ function DetailLink({ transactionId }: { transactionId: string }): ReactElement 
     />
   );
 }
+
+// Keeps the card's rounded top while its rows scroll.
+const Viewport = styled(Fill)`
+  margin: 4px ${SPACING.screen}px 0px;
+  overflow: hidden;
+  border-top-left-radius: ${RADIUS.card}px;
+  border-top-right-radius: ${RADIUS.card}px;
+`;

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { Alert } from '@/api/types';
+import { ChromeTextScale } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Fill, Row } from '@/components/ui/Layout';
@@ -33,33 +34,34 @@ export function QueueFooter({ alerts, queue }: QueueFooterProps): ReactElement {
     remainingCount > 0 && hasRoomForCount
       ? t('player.nextAlertWithCount', { remaining: formatCount(remainingCount, isCountCapped) })
       : t('player.nextAlert');
-  const buttonSize = { isCompact, maxFontSizeMultiplier: MAX_FONT_SCALE.chrome };
 
   return (
-    <Footer>
-      {isAtEnd && (
-        <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
-          {t('player.endOfQueue')}
-          {noVideoCount > 0 && ` · ${t('player.noVideoCount', { count: noVideoCount })}`}
-        </Caption>
-      )}
-      <Row $gap={8}>
-        {alerts.length > 0 && <ReviewStatus alerts={alerts} />}
-        <ButtonSlot>
-          {isAtEnd ? (
-            <Button {...buttonSize} label={t('transaction.backToFeed')} onPress={returnToFeed} />
-          ) : (
-            <Button
-              {...buttonSize}
-              label={nextLabel}
-              trailingIcon={isCompact ? undefined : 'arrow-right'}
-              isBusy={!nextAlert}
-              onPress={queue.openNextAlert}
-            />
-          )}
-        </ButtonSlot>
-      </Row>
-    </Footer>
+    <ChromeTextScale>
+      <Footer>
+        {isAtEnd && (
+          <Caption align="center">
+            {t('player.endOfQueue')}
+            {noVideoCount > 0 && ` · ${t('player.noVideoCount', { count: noVideoCount })}`}
+          </Caption>
+        )}
+        <Row $gap={8}>
+          {alerts.length > 0 && <ReviewStatus alerts={alerts} />}
+          <ButtonSlot>
+            {isAtEnd ? (
+              <Button isCompact={isCompact} label={t('transaction.backToFeed')} onPress={returnToFeed} />
+            ) : (
+              <Button
+                isCompact={isCompact}
+                label={nextLabel}
+                trailingIcon={isCompact ? undefined : 'arrow-right'}
+                isBusy={!nextAlert}
+                onPress={queue.openNextAlert}
+              />
+            )}
+          </ButtonSlot>
+        </Row>
+      </Footer>
+    </ChromeTextScale>
   );
 }
 

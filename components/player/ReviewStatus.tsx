@@ -6,7 +6,6 @@ import styled, { useTheme } from 'styled-components/native';
 import type { Alert } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Row, ShrinkingText } from '@/components/ui/Layout';
-import { MAX_FONT_SCALE } from '@/constants/theme';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { selectReviewProgress } from '@/store/playbackStore';
 
@@ -20,11 +19,7 @@ export function ReviewStatus({ alerts }: { alerts: Alert[] }): ReactElement {
   return (
     <Container testID="review-status" $gap={7}>
       {isReviewed ? <Icon name="check-circle" size={20} color="successText" /> : <ProgressRing />}
-      <ShrinkingText
-        variant="control"
-        color={isReviewed ? 'successText' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
-      >
+      <ShrinkingText variant={isReviewed ? 'control' : 'caption'} color={isReviewed ? 'successText' : 'textSecondary'}>
         {t(isReviewed ? 'player.reviewed' : 'player.notReviewed')}
       </ShrinkingText>
     </Container>

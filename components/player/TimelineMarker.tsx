@@ -19,7 +19,7 @@ import { getTappedMarker, type MarkerCluster } from '@/utils/player/clusters';
 
 export const MARKER_DIAMETER = 28;
 const MAX_DISPLAYED_COUNT = 99;
-const UNFLAGGED_COLORS = { text: 'textPrimary', fill: 'border' } as const;
+
 const EVENT_ICONS: Record<JournalEvent['kind'], IconName> = {
   ...ALERT_TYPE_ICONS,
   override: ALERT_TYPE_ICONS.price_override,
@@ -41,7 +41,7 @@ export function TimelineMarker({ cluster, centerX }: TimelineMarkerProps): React
   const markerCount = cluster.markers.length;
   const countText = markerCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(markerCount);
   const alertType = getAlertType(event.kind);
-  const { text, fill } = alertType ? TONES[alertType] : UNFLAGGED_COLORS;
+  const { text, fill } = alertType ? TONES[alertType] : TONES.contrast;
   const label = t(isClamped ? 'player.clampedMarker' : 'player.marker', {
     event: t(`player.events.${event.kind}`),
     offset: formatOffset(offsetSeconds),

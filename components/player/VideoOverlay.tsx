@@ -47,9 +47,10 @@ export function VideoOverlay({ transaction }: { transaction: Transaction }): Rea
   );
 }
 
-/** Names what to watch for, because "Next alert" skips Transaction detail. */
-function AlertLabel({ alerts: [alert, ...otherAlerts] }: { alerts: Alert[] }): ReactElement | null {
+/** Names the alert with the largest amount, because "Next alert" skips Transaction detail. */
+function AlertLabel({ alerts }: { alerts: Alert[] }): ReactElement | null {
   const { t } = useTranslation();
+  const [alert, ...otherAlerts] = [...alerts].sort((a, b) => Math.abs(b.amount_cents) - Math.abs(a.amount_cents));
   if (!alert) return null;
   const typeLabel = t(`common.alertTypes.${alert.type}`);
   const first =
@@ -58,7 +59,7 @@ function AlertLabel({ alerts: [alert, ...otherAlerts] }: { alerts: Alert[] }): R
     <AlertSlot>
       <MediaLabel
         icon={ALERT_TYPE_ICONS[alert.type]}
-        text={otherAlerts.length > 0 ? t('player.andMore', { first, count: otherAlerts.length }) : first}
+        text={otherAlerts.length > 0 ? t('player.moreAlerts', { first, count: otherAlerts.length }) : first}
       />
     </AlertSlot>
   );

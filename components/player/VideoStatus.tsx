@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, ChromeTextScale } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Layout';
 import { Spinner } from '@/components/ui/Spinner';
-import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { ClipFailure } from '@/hooks/player/useClipSource';
 
 interface VideoStatusProps {
@@ -20,29 +20,20 @@ interface VideoStatusProps {
 export function VideoStatus({ status, onRetry }: VideoStatusProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Container aria-live="polite" $gap={6}>
-      {status === 'processing' ? (
-        <Spinner size="large" />
-      ) : (
-        <Icon name={status === 'unreachable' ? 'wifi-off' : 'video-off'} size={28} color="textSecondary" />
-      )}
-      <AppText variant="subtitle" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
-        {t(`player.status.${status}.title`)}
-      </AppText>
-      <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
-        {t(`player.status.${status}.help`)}
-      </Caption>
-      {onRetry && (
-        <Button
-          maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
-          isCompact
-          variant="link"
-          icon="refresh-cw"
-          label={t('common.retry')}
-          onPress={onRetry}
-        />
-      )}
-    </Container>
+    <ChromeTextScale>
+      <Container aria-live="polite" $gap={6}>
+        {status === 'processing' ? (
+          <Spinner size="large" />
+        ) : (
+          <Icon name={status === 'unreachable' ? 'wifi-off' : 'video-off'} size={28} color="textSecondary" />
+        )}
+        <AppText variant="subtitle" align="center">
+          {t(`player.status.${status}.title`)}
+        </AppText>
+        <Caption align="center">{t(`player.status.${status}.help`)}</Caption>
+        {onRetry && <Button isCompact variant="link" icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />}
+      </Container>
+    </ChromeTextScale>
   );
 }
 

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/ui/AppText';
 import { WrappingRow } from '@/components/ui/Layout';
 import type { ColorName } from '@/constants/colors';
 import type { TextVariant } from '@/constants/theme';
+import { useRowLayout } from '@/hooks/useRowLayout';
 
-const MIN_LABEL_WIDTH_PERCENT = 45;
+const MIN_LABEL_WIDTH = '45%';
 
 interface ValueRowProps extends PropsWithChildren {
   label: string;
@@ -17,10 +17,14 @@ interface ValueRowProps extends PropsWithChildren {
 
 /** A label with `children` at its right. They move below it when they would leave it too narrow to read. */
 export function ValueRow({ label, variant, color, children }: ValueRowProps): ReactElement {
-  const widthPercent = Math.min(MIN_LABEL_WIDTH_PERCENT * useWindowDimensions().fontScale, 100);
+  const { isLargeText } = useRowLayout();
   return (
     <Container>
-      <AppText variant={variant} color={color} style={{ flexGrow: 1, width: `${widthPercent}%` }}>
+      <AppText
+        variant={variant}
+        color={color}
+        style={{ flexGrow: 1, width: isLargeText ? 'auto' : MIN_LABEL_WIDTH, maxWidth: '100%' }}
+      >
         {label}
       </AppText>
       {children}

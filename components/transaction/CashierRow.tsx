@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import type { Transaction } from '@/api/types';
@@ -9,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
+import { formatCashierLine } from '@/utils/formatCashierLine';
 
 interface CashierRowProps {
   transaction: Transaction;
@@ -17,8 +17,7 @@ interface CashierRowProps {
 }
 
 export function CashierRow({ transaction, caption, onPress }: CashierRowProps): ReactElement {
-  const { t } = useTranslation();
-  const title = `${transaction.cashier_name ?? t('common.noCashier')} · ${transaction.register_label}`;
+  const title = formatCashierLine(transaction);
   const content = (
     <Container $gap={10}>
       {transaction.cashier_name === null ? (

@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { WrappingRow } from '@/components/ui/Layout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useEvidenceDisabledReason } from '@/hooks/evidence/useEvidenceDisabledReason';
 
 /** In a narrower window, the two buttons share a row only when they are compact and have no icons. */
@@ -28,11 +27,7 @@ export function TransactionActions({ transaction, onWatchClip }: TransactionActi
   return (
     <>
       <ScreenFooter>
-        {disabledReason !== null && (
-          <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
-            {disabledReason}
-          </Caption>
-        )}
+        {disabledReason !== null && <Caption align="center">{disabledReason}</Caption>}
         <WrappingRow $gap={8}>
           <Button
             grows

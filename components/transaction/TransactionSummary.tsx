@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
 import { Column, ShrinkingText, WrappingRow } from '@/components/ui/Layout';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useRowLayout } from '@/hooks/useRowLayout';
 import { formatAmount } from '@/utils/money';
 import { formatStoreDateTime } from '@/utils/storeTime';
 
@@ -19,6 +20,7 @@ interface TransactionSummaryProps {
 }
 
 export function TransactionSummary({ transaction, focusedAlert }: TransactionSummaryProps): ReactElement {
+  const { isCompact } = useRowLayout();
   return (
     <Column $gap={12}>
       <Panel $gap={8}>
@@ -27,7 +29,7 @@ export function TransactionSummary({ transaction, focusedAlert }: TransactionSum
             <AppText variant="subtitle">{transaction.store_name}</AppText>
             <Caption>{formatStoreDateTime(transaction.started_at, transaction.started_at_zone)}</Caption>
           </StoreColumn>
-          <ShrinkingText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <ShrinkingText variant={isCompact ? 'figure' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
             {formatAmount(transaction.total_cents, transaction.currency)}
           </ShrinkingText>
         </Heading>

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import type { ColorName } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
+import { useRowLayout } from '@/hooks/useRowLayout';
 
 import { AppText } from './AppText';
 
@@ -20,7 +21,8 @@ function getInitials(name: string): string {
   return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
 }
 
-export function Avatar({ name, isLarge = false, fill = 'primaryContainer' }: AvatarProps): ReactElement {
+export function Avatar({ name, isLarge = false, fill = 'primaryContainer' }: AvatarProps): ReactElement | null {
+  if (!useRowLayout().showsDecoration) return null;
   return (
     <Circle aria-hidden $size={isLarge ? 52 : 38} $fill={fill}>
       <AppText variant={isLarge ? 'header' : 'label'} color="primaryText" allowFontScaling={false}>

@@ -18,7 +18,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <Container $gap={4} $tone={tone}>
       {icon && <Icon name={icon} size={12} color={TONES[tone].text} />}
-      <ShrinkingText variant="badge" color={TONES[tone].text} numberOfLines={1}>
+      <ShrinkingText variant="badge" color={TONES[tone].text}>
         {label}
       </ShrinkingText>
     </Container>
@@ -28,6 +28,6 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
 const Container = styled(Row)<{ $tone: Tone }>`
   flex-shrink: 1;
   padding: 4px 8px;
-  border-radius: ${RADIUS.pill}px;
+  border-radius: ${RADIUS.card}px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
 `;

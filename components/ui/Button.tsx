@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { MAX_FONT_SCALE, RADIUS, SIZE } from '@/constants/theme';
+import { RADIUS, SIZE } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { ShrinkingText } from './Layout';
@@ -35,7 +35,6 @@ interface ButtonProps {
   isBusy?: boolean;
   /** Shares the spare width of a row. */
   grows?: boolean;
-  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -48,7 +47,6 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   grows = false,
-  maxFontSizeMultiplier = MAX_FONT_SCALE.content,
 }: ButtonProps): ReactElement {
   const colors = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
@@ -63,12 +61,7 @@ export function Button({
     >
       {isBusy && <Spinner color={colors.text} />}
       {!isBusy && icon && <Icon name={icon} color={colors.text} />}
-      <ShrinkingText
-        variant={isCompact ? 'label' : 'button'}
-        color={colors.text}
-        align="center"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-      >
+      <ShrinkingText variant={isCompact ? 'label' : 'button'} color={colors.text} align="center">
         {label}
       </ShrinkingText>
       {trailingIcon && <Icon name={trailingIcon} color={colors.text} />}

@@ -74,6 +74,7 @@ const TouchTarget = styled(Touchable)`
   justify-content: center;
   max-width: 280px;
   min-height: ${SIZE.touchTarget}px;
+  padding: 4px 0px;
 `;
 
 const Pill = styled(Row)<{ $colors: ChipColors }>`

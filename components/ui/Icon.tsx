@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 
 interface IconProps {
   name: IconName;
@@ -14,5 +15,14 @@ interface IconProps {
 /** A decorative icon. The enclosing control or text carries its meaning for screen readers. */
 export function Icon({ name, size = 18, color = 'textPrimary' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Feather name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Feather
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+      aria-hidden
+    />
+  );
 }

@@ -6,6 +6,10 @@ import type { IconName } from '@/constants/icons';
 
 import { Icon } from './Icon';
 
+const CORNER_RADIUS_RATIO = 0.3;
+const RING_GAP = 8;
+const RING_WIDTH = 2;
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
@@ -20,11 +24,20 @@ export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps): 
   );
 }
 
-const Tile = styled.View<{ $tone: Tone; $size: number }>`
+export const Tile = styled.View<{ $tone: Tone; $size: number }>`
   align-items: center;
   justify-content: center;
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
-  border-radius: ${({ $size }) => Math.round($size * 0.3)}px;
+  border-radius: ${({ $size }) => $size * CORNER_RADIUS_RATIO}px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
+`;
+
+/** The outline around the large icon tile of a full-screen state. `$tileSize` keeps their corners concentric. */
+export const TileRing = styled.View<{ $tone: Tone; $tileSize: number }>`
+  align-self: center;
+  padding: ${RING_GAP}px;
+  border-width: ${RING_WIDTH}px;
+  border-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
+  border-radius: ${({ $tileSize }) => $tileSize * CORNER_RADIUS_RATIO + RING_GAP + RING_WIDTH}px;
 `;

@@ -6,9 +6,8 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Fill, Row } from './Layout';
+import { Column, Row, ShrinkingText } from './Layout';
 
 interface NoticeProps extends PropsWithChildren {
   message: string;
@@ -23,18 +22,18 @@ export function Notice({ message, tone, icon = 'alert-circle', children }: Notic
 
   return (
     <Container role={isError ? 'alert' : undefined} $gap={10} $tone={tone}>
-      <Icon name={icon} color={TONES[tone].text} />
-      <Fill $gap={8}>
-        <AppText variant="control" color={TONES[tone].text}>
+      <Row $gap={10}>
+        <Icon name={icon} color={TONES[tone].text} />
+        <ShrinkingText variant="control" color={TONES[tone].text}>
           {message}
-        </AppText>
-        {children}
-      </Fill>
+        </ShrinkingText>
+      </Row>
+      {children}
     </Container>
   );
 }
 
-const Container = styled(Row)<{ $tone: Tone }>`
+const Container = styled(Column)<{ $tone: Tone }>`
   padding: 11px 14px;
   border-radius: ${RADIUS.input}px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};

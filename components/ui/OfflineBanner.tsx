@@ -12,7 +12,7 @@ export function OfflineBanner(): ReactElement | null {
   if (useIsOnline()) return null;
   return (
     <Container>
-      <Notice icon="wifi-off" tone="primary" message={t('common.offlineBanner')} />
+      <Notice icon="wifi-off" tone="contrast" message={t('common.offlineBanner')} />
     </Container>
   );
 }

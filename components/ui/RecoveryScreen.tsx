@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from './Button';
-import { Fill } from './Layout';
 import { Screen } from './Screen';
 import { StateView } from './StateView';
 
@@ -13,16 +12,13 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElem
   const { t } = useTranslation();
   return (
     <Screen>
-      <Centered>
+      <ScrollView contentContainerStyle={styles.scrollContent}>
         <StateView icon="alert-triangle" title={t('common.errors.crashTitle')} message={t('common.errors.crashHelp')}>
           <Button icon="refresh-cw" label={t('common.errors.restart')} onPress={resetErrorBoundary} />
         </StateView>
-      </Centered>
+      </ScrollView>
     </Screen>
   );
 }
 
-const Centered = styled(Fill)`
-  justify-content: center;
-  padding-bottom: 96px;
-`;
+const styles = StyleSheet.create({ scrollContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: 120 } });

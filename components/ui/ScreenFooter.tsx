@@ -4,12 +4,18 @@ import styled from 'styled-components/native';
 
 import { SPACING } from '@/constants/theme';
 
+import { ChromeTextScale } from './AppText';
+
 const VERTICAL_PADDING = 12;
 
 /** The bar that holds a stack screen's main actions, above the home indicator. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Container $bottomPadding={Math.max(insets.bottom, VERTICAL_PADDING)}>{children}</Container>;
+  return (
+    <Container $bottomPadding={Math.max(insets.bottom, VERTICAL_PADDING)}>
+      <ChromeTextScale>{children}</ChromeTextScale>
+    </Container>
+  );
 }
 
 const Container = styled.View<{ $bottomPadding: number }>`

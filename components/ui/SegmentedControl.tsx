@@ -66,5 +66,5 @@ const Segment = styled.View<{ $isSelected: boolean }>`
   justify-content: center;
   padding: 4px 2px;
   border-radius: 9px;
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surface : theme.colors.transparent)};
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surfaceRaised : theme.colors.transparent)};
 `;

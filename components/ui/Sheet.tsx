@@ -1,9 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ThemeProvider, useTheme } from 'styled-components/native';
+import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -44,7 +44,8 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | 
           backdropTransitionInTiming={durationMs}
           backdropTransitionOutTiming={durationMs}
           onBackButtonPress={panelProps.onClose}
-          onBackdropPress={panelProps.onClose}
+          // The default backdrop is an unlabelled screen reader stop.
+          customBackdrop={<Backdrop accessible={false} tabIndex={-1} onPress={() => panelProps.onClose()} />}
           onModalHide={() => setIsMounted(false)}
           style={styles.modal}
         >
@@ -56,3 +57,8 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | 
 }
 
 const styles = StyleSheet.create({ modal: { margin: 0 } });
+
+const Backdrop = styled(Pressable)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.mediaBackground};
+`;

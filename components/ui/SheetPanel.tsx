@@ -10,7 +10,7 @@ import styled from 'styled-components/native';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { registerSheet, useSheetStore } from '@/store/sheetStore';
 
-import { AppText } from './AppText';
+import { AppText, ChromeTextScale } from './AppText';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 
@@ -78,7 +78,11 @@ export function SheetPanel({ title, onClose, footer, isFullHeight = false, child
               <Content>{children}</Content>
             </ScrollView>
           )}
-          {footer && <Footer>{footer}</Footer>}
+          {footer && (
+            <Footer>
+              <ChromeTextScale>{footer}</ChromeTextScale>
+            </Footer>
+          )}
         </Surface>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -115,14 +119,17 @@ const Header = styled(Row)`
 
 const Content = styled.View`
   gap: 16px;
-  padding: 4px ${SPACING.screen}px;
+  padding: 4px ${SPACING.screen}px 16px;
 `;
 
 const FullHeightContent = styled(Content)`
   flex: 1;
+  padding-bottom: 0px;
 `;
 
 const Footer = styled.View`
   gap: 8px;
-  padding: 14px ${SPACING.screen}px 0px;
+  padding: 12px ${SPACING.screen}px 0px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.borderSubtle};
 `;

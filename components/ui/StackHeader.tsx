@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, ChromeTextScale } from './AppText';
 import { Caption } from './Caption';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
@@ -23,20 +23,16 @@ export function StackHeader({ title, subtitle, children }: StackHeaderProps): Re
     <Container $gap={8}>
       <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
       <Fill>
-        <AppText
-          role="heading"
-          variant="header"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
-            {subtitle}
-          </Caption>
-        )}
+        <ChromeTextScale>
+          <AppText role="heading" variant="header" align="center" ellipsizeMode="middle" numberOfLines={1}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <Caption align="center" ellipsizeMode="middle" numberOfLines={1}>
+              {subtitle}
+            </Caption>
+          )}
+        </ChromeTextScale>
       </Fill>
       <TrailingSlot>{children}</TrailingSlot>
     </Container>

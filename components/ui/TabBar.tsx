@@ -1,5 +1,5 @@
 import Link04Icon from '@hugeicons/core-free-icons/Link04Icon';
-import Notification03Icon from '@hugeicons/core-free-icons/Notification03Icon';
+import Notification01Icon from '@hugeicons/core-free-icons/Notification01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import TaskDone01Icon from '@hugeicons/core-free-icons/TaskDone01Icon';
 import { HugeiconsIcon } from '@hugeicons/react-native';
@@ -13,10 +13,11 @@ import { MAX_FONT_SCALE, RADIUS, SHADOW, SIZE } from '@/constants/theme';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
 import { AppText } from './AppText';
+import { BottomFade } from './BottomFade';
 import { Touchable } from './Touchable';
 
 const TAB_ICONS = {
-  Feed: Notification03Icon,
+  Feed: Notification01Icon,
   Evidence: Link04Icon,
   ReviewLog: TaskDone01Icon,
   Settings: Settings01Icon,
@@ -25,7 +26,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { bottomOffset } = useTabBarLayout();
+  const { bottomOffset, contentPadding } = useTabBarLayout();
 
   function handlePress(route: { key: string; name: string }): void {
     // useScrollToTop listens for tabPress.
@@ -34,33 +35,41 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <Bar role="tablist" style={SHADOW.floating} $bottom={bottomOffset}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'textSecondary';
-        return (
-          <Tab
-            key={route.key}
-            accessibilityRole="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => handlePress(route)}
-          >
-            <HugeiconsIcon icon={TAB_ICONS[name]} size={24} strokeWidth={isSelected ? 2 : 1.7} color={colors[color]} />
-            <AppText
-              variant="badge"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+    <>
+      <BottomFade height={contentPadding} />
+      <Bar role="tablist" style={SHADOW.floating} $bottom={bottomOffset}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primaryText' : 'textSecondary';
+          return (
+            <Tab
+              key={route.key}
+              accessibilityRole="tab"
+              aria-label={t(`common.tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => handlePress(route)}
             >
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Tab>
-        );
-      })}
-    </Bar>
+              <HugeiconsIcon
+                icon={TAB_ICONS[name]}
+                size={24}
+                strokeWidth={isSelected ? 2 : 1.7}
+                color={colors[color]}
+              />
+              <AppText
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
+              >
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </Tab>
+          );
+        })}
+      </Bar>
+    </>
   );
 }
 

@@ -1,15 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { NO_BREAK_SPACE } from '@/constants/text';
+import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 
-import { AppText } from './AppText';
+import { AppText, ChromeTextScale } from './AppText';
 import { Fill, Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
-
-// Keeps the line's height while the account loads, so that the title doesn't move.
-const NO_BREAK_SPACE = '\u00a0';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
@@ -19,25 +17,21 @@ interface TabHeaderProps extends PropsWithChildren {
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   const { data: account } = useAccount();
   return (
-    <>
+    <ChromeTextScale>
       <Container $gap={8}>
         <Fill>
-          <AppText
-            variant="overline"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}
-          >
+          <AppText variant="overline" color="textSecondary" numberOfLines={1}>
+            {/* The space keeps the line's height while the account loads, so that the title doesn't move. */}
             {account?.organization.name ?? NO_BREAK_SPACE}
           </AppText>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
+          <AppText role="heading" variant="title" numberOfLines={1}>
             {title}
           </AppText>
         </Fill>
         {children}
       </Container>
       <OfflineBanner />
-    </>
+    </ChromeTextScale>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -60,8 +60,10 @@ const Overlay = styled.View<{ $insets: EdgeInsets; $isLandscape: boolean }>`
 const Bubble = styled(Row)<{ $tone: Toast['tone'] }>`
   justify-content: center;
   min-width: 184px;
-  min-height: 48px;
+  min-height: 56px;
   padding: 6px 16px;
+  border-width: ${StyleSheet.hairlineWidth}px;
+  border-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].text]};
   border-radius: ${RADIUS.card}px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
 `;

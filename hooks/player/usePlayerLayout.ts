@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 740;
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface PlayerLayout {
   isLandscape: boolean;
@@ -9,6 +9,6 @@ interface PlayerLayout {
 }
 
 export function usePlayerLayout(): PlayerLayout {
-  const { width, height, fontScale } = useWindowDimensions();
-  return { isLandscape: width > height, isCompact: height / fontScale < MIN_REGULAR_HEIGHT };
+  const { width, height } = useWindowDimensions();
+  return { isLandscape: width > height, isCompact: useIsShortWindow() };
 }

@@ -21,7 +21,7 @@ export const common = {
     connectionTitle: 'No connection',
     connectionHelp: 'This isn’t saved on your phone yet. Connect to load it.',
     serverTitle: 'Couldn’t load this',
-    serverHelp: 'The server had a problem. Try again in a moment.',
+    serverHelp: 'The server had a problem. Wait a moment, then try again.',
     loadMore: 'Couldn’t load more.',
     refresh: 'Couldn’t refresh. Showing saved data.',
     crashTitle: 'Something went wrong',

@@ -1,8 +1,8 @@
 export const evidence = {
   disabled: {
     offline: 'Connect to create an evidence link.',
-    processing: 'You can create an evidence link once a clip has finished processing.',
-    noClip: 'An evidence link needs a clip, and none is available.',
+    processing: 'Evidence links need a finished clip.',
+    noClip: 'Evidence links need a playable clip.',
   },
   form: {
     sheetTitle: 'New evidence link',
@@ -34,7 +34,7 @@ export const evidence = {
   },
   list: {
     emptyTitle: 'No evidence packages yet.',
-    emptyHelp: 'Open an alert and choose “Create evidence link” to send its receipt and clips to HR or the police.',
+    emptyHelp: 'Create a link from any alert to send its receipt and clips to HR or the police.',
     emptyAction: 'Go to alerts',
     openTransactionHint: 'Opens the transaction',
     transactionDeleted: '$t(common.transactionDeleted) The package keeps its receipt and clips.',
@@ -61,7 +61,7 @@ export const evidence = {
   revocation: {
     title: 'Revoke this link?',
     message:
-      'The link to “{{title}}” stops working for everyone, at once and for good. Copies that were already downloaded can’t be recalled.',
+      'The link to “{{title}}” will stop working for everyone. This can’t be undone. Copies that were already downloaded can’t be recalled.',
     confirm: 'Revoke link',
     done: 'Link revoked',
     connectionError: 'No connection. The link may still work, so try again.',

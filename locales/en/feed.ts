@@ -13,7 +13,7 @@ export const feed = {
   },
   caughtUp: {
     title: 'All caught up',
-    help: 'Nothing from the last 7 days is left to review.',
+    help: 'There is nothing left to review from the last 7 days.',
     filteredHelp: 'Nothing is left to review for these filters.',
     showAll: 'Show all alerts',
     noVideo_one: 'All caught up. {{count}} alert has no video.',

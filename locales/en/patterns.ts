@@ -36,9 +36,9 @@ export const patterns = {
     noneForOthers: 'None for other cashiers',
     couldBeChance: 'Could be chance',
   },
-  legend: 'The mark is the other cashiers’ rate',
+  legend: 'The line marks the other cashiers’ rate',
   method:
-    '“Unusually high” means a share of flagged transactions at least twice the other cashiers’, and unlikely to be chance. It shows where to look, not what happened.',
+    '“Unusually high” means flagged at least twice as often as other cashiers, and unlikely to be chance. It shows where to look, not what happened.',
   context: {
     loading: 'Checking the last {{days}} days…',
     unavailable: 'Cashier history unavailable',

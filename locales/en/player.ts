@@ -26,6 +26,7 @@ export const player = {
   marker: '{{event}} at {{offset}}',
   clampedMarker: '{{event}}, outside this clip',
   andMore: '{{first}}, and {{count}} more',
+  moreAlerts: '{{first}} · {{count}} more',
   clockMismatch: 'Events fall outside this clip. The register and camera clocks may disagree.',
   status: {
     processing: { title: '$t(common.clip.processing)', help: 'The clip will play as soon as it’s ready.' },
@@ -36,7 +37,7 @@ export const player = {
   },
   markedReviewed: 'Marked reviewed',
   reviewed: 'Reviewed',
-  notReviewed: 'To review',
+  notReviewed: 'Watch 5 s\nto review',
   nextAlert: 'Next alert',
   nextAlertWithCount: 'Next alert · {{remaining}} left',
   endOfQueue: 'End of the list',

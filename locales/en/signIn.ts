@@ -1,7 +1,7 @@
 export const signIn = {
   tagline: 'Every receipt, on camera',
   title: 'Sign in',
-  subtitle: 'Use the account your organization gave you.',
+  subtitle: 'Use your organization’s account.',
   phone: 'Phone number',
   country: 'Country',
   countryValue: 'Country: {{name}}',

@@ -19,6 +19,6 @@ export const transaction = {
     noItemsHelp: 'Nothing was rung up in this transaction.',
     tax: 'Tax',
     total: 'Total',
-    tenders: { cash: 'Cash', card: 'Card', fuel_card: 'Fuel card', other: 'Other payment' },
+    tenders: { cash: 'Cash', change: 'Change', card: 'Card', fuel_card: 'Fuel card', other: 'Other payment' },
   },
 } as const;

@@ -53,4 +53,7 @@
   h2 {
     break-after: avoid;
   }
+  .total ~ .row {
+    break-before: avoid;
+  }
 }
