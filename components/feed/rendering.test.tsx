@@ -3,11 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { alertKeys } from '@/api/alerts';
 import { queryClient } from '@/api/queryClient';
 import * as clipThumbnailModule from '@/components/ui/ClipThumbnail';
+import { DayList } from '@/components/ui/DayList';
 import { buildEvent } from '@/testing/mockEventStream';
 import { buildAlertPage, buildNamedAlert, mockFeedApi, renderFeed } from '@/testing/renderFeed';
 import { DEFAULT_FILTERS } from '@/utils/feed/filters';
-
-import { DayList } from '@/components/ui/DayList';
 
 // Each render of a row renders its thumbnail once.
 const renderThumbnail = jest.spyOn(clipThumbnailModule, 'ClipThumbnail');

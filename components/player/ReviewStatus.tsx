@@ -16,11 +16,13 @@ const RING_CIRCUMFERENCE = 2 * Math.PI * RING.r;
 export function ReviewStatus({ alerts }: { alerts: Alert[] }): ReactElement {
   const { t } = useTranslation();
   const isReviewed = alerts.every((alert) => alert.status === 'reviewed');
+  const isClipReady = usePlayback((playback) => playback.clip?.status === 'ready');
+  const unreviewedLabel = t(isClipReady ? 'player.reviewHint' : 'player.notReviewed');
   return (
     <Container testID="review-status" $gap={7}>
       {isReviewed ? <Icon name="check-circle" size={20} color="successText" /> : <ProgressRing />}
       <ShrinkingText variant={isReviewed ? 'control' : 'caption'} color={isReviewed ? 'successText' : 'textSecondary'}>
-        {t(isReviewed ? 'player.reviewed' : 'player.notReviewed')}
+        {isReviewed ? t('common.alertStatus.reviewed') : unreviewedLabel}
       </ShrinkingText>
     </Container>
   );
