@@ -25,11 +25,13 @@ export function ClipPlayerScreen({ route }: RootScreenProps<'ClipPlayer'>): Reac
   const queue = usePlayerQueue(transactionId);
   const settings = usePlayerSettings();
   const isContentHidden = useLockStore(selectIsContentHidden);
-  const isScreenVisible = useIsFocused() && !isContentHidden;
+  const isLocked = useLockStore((state) => state.isLocked);
+  const isFocused = useIsFocused();
+  const isScreenVisible = isFocused && !isContentHidden;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isVideoVisible = isScreenVisible && !isSheetVisible;
+
   // The Evidence sheet opens in portrait, because the landscape keyboard leaves no room for its fields.
-  useSensorOrientation(isVideoVisible);
+  useSensorOrientation(isFocused && !isLocked && !isSheetVisible);
 
   // A phone has few video decoders, so a covered player releases the one that it preloads with.
   const preloadedTransaction = isScreenVisible ? queue.nextTransaction : undefined;
@@ -49,7 +51,7 @@ export function ClipPlayerScreen({ route }: RootScreenProps<'ClipPlayer'>): Reac
                 settings={settings}
                 queue={queue}
                 isPreloading={mounted !== transaction}
-                isScreenVisible={isVideoVisible}
+                isScreenVisible={isScreenVisible && !isSheetVisible}
                 onCreateEvidence={() => setIsSheetVisible(true)}
               />
             ))}

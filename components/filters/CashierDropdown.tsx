@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 
 import type { Cashier } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -85,9 +86,7 @@ export function CashierDropdown({ cashier, storeIds, onChange }: CashierPickerPr
           <OptionContent $gap={12}>
             <Fill $gap={2}>
               <AppText variant="label">{option.name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {formatCashierCaption(option.cashier)}
-              </AppText>
+              <Caption>{formatCashierCaption(option.cashier)}</Caption>
             </Fill>
             <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
           </OptionContent>

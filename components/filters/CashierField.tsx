@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { FormField } from '@/components/ui/FormField';
 import { useIsVoiceOverEnabled } from '@/hooks/useIsVoiceOverEnabled';
 import { formatCashierCaption } from '@/utils/feed/formatCashierCaption';
@@ -17,11 +17,7 @@ export function CashierField(props: CashierPickerProps): ReactElement {
   return (
     <FormField label={t('filters.cashier')}>
       <Picker {...props} />
-      {props.cashier && (
-        <AppText variant="caption" color="textSecondary">
-          {formatCashierCaption(props.cashier)}
-        </AppText>
-      )}
+      {props.cashier && <Caption>{formatCashierCaption(props.cashier)}</Caption>}
     </FormField>
   );
 }

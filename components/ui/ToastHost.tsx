@@ -34,7 +34,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <Overlay $insets={insets} $isLandscape={width > height}>
-      <Animated.View entering={FadeInUp}>
+      <Animated.View entering={FadeInUp} style={styles.animation}>
         <Bubble role="alert" style={SHADOW.floating} $gap={8} $tone={toast.tone}>
           <Icon name={TOAST_ICONS[toast.tone]} color={TONES[toast.tone].text} />
           <ShrinkingText variant="label" color={TONES[toast.tone].text} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
@@ -45,6 +45,8 @@ export function ToastHost(): ReactElement | null {
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ animation: { maxWidth: '100%' } });
 
 const Overlay = styled.View<{ $insets: EdgeInsets; $isLandscape: boolean }>`
   position: absolute;
