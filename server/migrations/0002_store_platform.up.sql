@@ -32,8 +32,7 @@ CREATE TABLE transactions (
   currency text NOT NULL CHECK (currency ~ '^[A-Z]{3}$'),
   receipt_number text,
   tax_cents integer,
-  -- The included columns make the join from alerts in the cashier statistics an index-only scan.
-  UNIQUE (id, store_id) INCLUDE (currency, started_at),
+  UNIQUE (id, store_id),
   CONSTRAINT transactions_end_not_before_start CHECK (ended_at >= started_at),
   CONSTRAINT transactions_register_in_same_store FOREIGN KEY (store_id, register_id) REFERENCES registers (store_id, id)
 );
@@ -98,8 +97,10 @@ CREATE TABLE alerts (
   raised_at timestamptz NOT NULL CHECK (is_supported_timestamp(raised_at)),
   amount_cents integer NOT NULL,
   status text NOT NULL DEFAULT 'new' CHECK (status IN ('new', 'reviewed')),
-  -- Copied from the transaction by trigger, so that the feed filters without a join.
+  -- Copied from the transaction by trigger, so that the feed filters and the cashier statistics need no join.
   cashier_id uuid,
+  currency text,
+  transaction_started_at timestamptz,
   CONSTRAINT alerts_transaction_in_same_store FOREIGN KEY (transaction_id, store_id)
     REFERENCES transactions (id, store_id) ON DELETE CASCADE
 );
@@ -146,37 +147,41 @@ END $$;
 CREATE TRIGGER record_previous_home_store AFTER UPDATE OF store_id ON cashiers
 FOR EACH ROW WHEN (OLD.store_id <> NEW.store_id) EXECUTE FUNCTION record_previous_home_store();
 
-CREATE FUNCTION fill_alert_cashier() RETURNS trigger
+CREATE FUNCTION fill_alert_transaction_fields() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  NEW.cashier_id := (SELECT cashier_id FROM transactions WHERE id = NEW.transaction_id);
+  SELECT cashier_id, currency, started_at INTO NEW.cashier_id, NEW.currency, NEW.transaction_started_at
+  FROM transactions WHERE id = NEW.transaction_id;
   RETURN NEW;
 END $$;
-CREATE TRIGGER fill_cashier BEFORE INSERT OR UPDATE OF transaction_id, cashier_id ON alerts
-FOR EACH ROW EXECUTE FUNCTION fill_alert_cashier();
+CREATE TRIGGER fill_transaction_fields
+BEFORE INSERT OR UPDATE OF transaction_id, cashier_id, currency, transaction_started_at ON alerts
+FOR EACH ROW EXECUTE FUNCTION fill_alert_transaction_fields();
 
 -- A statement with several data-modifying WITH clauses can insert an alert before its transaction.
-CREATE FUNCTION fill_missing_alert_cashier() RETURNS trigger
+CREATE FUNCTION fill_missing_transaction_fields() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  UPDATE alerts a SET cashier_id = t.cashier_id FROM transactions t
-  WHERE a.id = NEW.id AND t.id = NEW.transaction_id AND t.cashier_id IS NOT NULL;
+  -- Fires fill_transaction_fields.
+  UPDATE alerts SET transaction_id = transaction_id WHERE id = NEW.id;
   RETURN NULL;
 END $$;
-CREATE TRIGGER fill_missing_cashier AFTER INSERT ON alerts
-FOR EACH ROW WHEN (NEW.cashier_id IS NULL) EXECUTE FUNCTION fill_missing_alert_cashier();
+CREATE TRIGGER fill_missing_transaction_fields AFTER INSERT ON alerts
+FOR EACH ROW WHEN (NEW.currency IS NULL) EXECUTE FUNCTION fill_missing_transaction_fields();
 
-CREATE FUNCTION propagate_transaction_cashier() RETURNS trigger
+CREATE FUNCTION propagate_transaction_fields() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  UPDATE alerts SET cashier_id = NEW.cashier_id WHERE transaction_id = NEW.id;
+  -- Fires fill_transaction_fields.
+  UPDATE alerts SET transaction_id = transaction_id WHERE transaction_id = NEW.id;
   RETURN NULL;
 END $$;
-CREATE TRIGGER propagate_cashier AFTER UPDATE OF cashier_id ON transactions
-FOR EACH ROW WHEN (OLD.cashier_id IS DISTINCT FROM NEW.cashier_id) EXECUTE FUNCTION propagate_transaction_cashier();
+CREATE TRIGGER propagate_fields AFTER UPDATE OF cashier_id, currency, started_at ON transactions FOR EACH ROW
+WHEN ((OLD.cashier_id, OLD.currency, OLD.started_at) IS DISTINCT FROM (NEW.cashier_id, NEW.currency, NEW.started_at))
+EXECUTE FUNCTION propagate_transaction_fields();
 
-REVOKE EXECUTE ON FUNCTION record_covering_cashier, record_previous_home_store, fill_alert_cashier,
-  fill_missing_alert_cashier, propagate_transaction_cashier FROM PUBLIC;
+REVOKE EXECUTE ON FUNCTION record_covering_cashier, record_previous_home_store, fill_alert_transaction_fields,
+  fill_missing_transaction_fields, propagate_transaction_fields FROM PUBLIC;
 
 -- An alert with the fields of a feed row. Its clip is the first ready one, else a processing one, else a failed one.
 CREATE VIEW alert_details AS

@@ -152,6 +152,28 @@ func TestCashierStatsSumAbsoluteAmountsPerCurrency(t *testing.T) {
 	require.Equal(t, []int{6, 3}, []int{actual.TransactionCount, actual.FlaggedTransactionCount})
 }
 
+func TestCashierStatsFollowACorrectedCurrency(t *testing.T) {
+	t.Parallel()
+	f := newStatsFixture(t)
+	f.createSales(t, f.store, f.dana, 5, 2)
+	f.Exec(t, "UPDATE transactions SET currency = 'CAD'")
+
+	actual := getCashierStats(t, f.client, "").Items[0]
+
+	require.Equal(t, []openapi.CurrencyAmount{{Currency: "CAD", AmountCents: 200}}, actual.Amounts)
+}
+
+func TestCashierStatsFollowAStartCorrectedToBeforeThePeriod(t *testing.T) {
+	t.Parallel()
+	f := newStatsFixture(t)
+	f.createSales(t, f.store, f.dana, 5, 2)
+	f.Exec(t, "UPDATE transactions SET started_at = started_at - interval '60 days' WHERE id IN (SELECT transaction_id FROM alerts)")
+
+	actual := getCashierStats(t, f.client, "").Items[0]
+
+	require.Equal(t, []int{3, 0}, []int{actual.TransactionCount, actual.FlaggedTransactionCount})
+}
+
 func TestCashierStatsOmitACoveringCashiersTransactionsAtAnUnassignedStore(t *testing.T) {
 	t.Parallel()
 	f := newStatsFixture(t)

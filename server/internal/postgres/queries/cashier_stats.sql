@@ -12,15 +12,15 @@ WITH transaction_counts AS (
 ), alert_counts AS (
   -- Alerts are selected by raised_at, as in the feed. The FILTER keeps the flagged transactions a subset of
   -- transaction_counts when a transaction spans the start of the period.
-  SELECT a.cashier_id, t.currency, count(*) AS alert_count, sum(abs(a.amount_cents::bigint)) AS amount_cents,
-    count(DISTINCT t.id) FILTER (
-      WHERE t.started_at >= (SELECT get_day_start(sqlc.arg(from_date)::date, sqlc.arg(timezone)::text))
+  SELECT cashier_id, currency, count(*) AS alert_count, sum(abs(amount_cents::bigint)) AS amount_cents,
+    count(DISTINCT transaction_id) FILTER (
+      WHERE transaction_started_at >= (SELECT get_day_start(sqlc.arg(from_date)::date, sqlc.arg(timezone)::text))
     ) AS flagged_transaction_count
-  FROM alerts a JOIN transactions t ON t.id = a.transaction_id
-  WHERE a.store_id = sqlc.arg(store_id)::uuid
-    AND a.raised_at >= get_day_start(sqlc.arg(from_date)::date, sqlc.arg(timezone)::text)
-    AND (sqlc.narg(alert_type)::text IS NULL OR a.type = sqlc.narg(alert_type)::text)
-  GROUP BY a.cashier_id, t.currency
+  FROM alerts
+  WHERE store_id = sqlc.arg(store_id)::uuid
+    AND raised_at >= get_day_start(sqlc.arg(from_date)::date, sqlc.arg(timezone)::text)
+    AND (sqlc.narg(alert_type)::text IS NULL OR type = sqlc.narg(alert_type)::text)
+  GROUP BY cashier_id, currency
 )
 SELECT c.id AS cashier_id, coalesce(c.name, '')::text AS name, coalesce(c.pos_code, '')::text AS pos_code,
   coalesce(t.transaction_count, 0)::bigint AS transaction_count,
