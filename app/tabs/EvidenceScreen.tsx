@@ -44,8 +44,7 @@ export function EvidenceScreen(): ReactElement {
         emptyState={
           <StateView icon="link" title={t('evidence.list.emptyTitle')} message={t('evidence.list.emptyHelp')}>
             <Button
-              variant="secondary"
-              icon="bell"
+              trailingIcon="arrow-right"
               label={t('evidence.list.emptyAction')}
               onPress={() => navigation.navigate('Tabs', { screen: 'Feed' })}
             />

@@ -4,12 +4,11 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import styled from 'styled-components/native';
 
 import type { Cashier } from '@/api/types';
-import { AppText } from '@/components/ui/AppText';
-import { Caption } from '@/components/ui/Caption';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Fill, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { useCashierSearch } from '@/hooks/filters/useCashierSearch';
@@ -83,13 +82,11 @@ export function CashierDropdown({ cashier, storeIds, onChange }: CashierPickerPr
           </SearchBar>
         )}
         renderItem={(option: CashierOption) => (
-          <OptionContent $gap={12}>
-            <Fill $gap={2}>
-              <AppText variant="label">{option.name}</AppText>
-              <Caption>{formatCashierCaption(option.cashier)}</Caption>
-            </Fill>
-            <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
-          </OptionContent>
+          <OptionInset>
+            <ListRow title={option.name} caption={formatCashierCaption(option.cashier)}>
+              <SelectionMark role="radio" isSelected={option.id === cashier?.id} />
+            </ListRow>
+          </OptionInset>
         )}
         renderRightIcon={() => <Trailing>{!cashier && <Icon name="chevron-down" />}</Trailing>}
         flatListProps={{
@@ -108,11 +105,8 @@ const SearchBar = styled.View`
   padding: 12px;
 `;
 
-const OptionContent = styled(Row)`
-  margin: 0px 16px;
-  padding: 10px 0px;
-  border-top-width: 1px;
-  border-color: ${({ theme }) => theme.colors.borderSubtle};
+const OptionInset = styled.View`
+  padding: 0px 16px;
 `;
 
 // Its height sets the height of the dropdown's touch target.
