@@ -1,7 +1,7 @@
 import { toFilterParams, type FeedFilters } from '@/utils/feed/filters';
 
+import { loadStores } from './account';
 import { httpClient } from './httpClient';
-import { loadStores } from './stores';
 import type { Alert, AlertCount, AlertPage } from './types';
 
 // A key holds the date preset instead of its dates, so that a persisted feed is found on a later day.

@@ -40,7 +40,7 @@ export async function readEventStream({ token, afterEventId, signal, onPage }: E
   let heartbeatTimer = setTimeout(closeConnection, HEARTBEAT_TIMEOUT_MS);
 
   try {
-    // React Native's own fetch and axios can't stream a response body.
+    // axios can't stream a response body in React Native.
     const response = await fetch(
       httpClient.getUri({ url: '/alerts/stream', params: { after_event_id: afterEventId } }),
       {

@@ -1,7 +1,7 @@
 import { getDateBounds, type DateRange } from '@/utils/dateRange';
 
+import { loadStores } from './account';
 import { httpClient } from './httpClient';
-import { loadStores } from './stores';
 import type { Review, ReviewInput, ReviewPage, ReviewScope } from './types';
 
 export interface ReviewFilters {

@@ -21,7 +21,7 @@ export async function fetchTransactions(transactionIds: string[]): Promise<Trans
   return response.data.items;
 }
 
-/** True for a record that is missing or outside the user's stores, and for the malformed id of a damaged link. */
+/** True for a record that is missing or outside the user's stores, and for a malformed id. */
 export function isAccessRefusal(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'not_found' || code === 'invalid_request';

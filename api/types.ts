@@ -6,7 +6,6 @@ export type Account = Schemas['Account'];
 export type Alert = Schemas['Alert'];
 export type AlertCount = Schemas['AlertCount'];
 export type AlertPage = Schemas['AlertPage'];
-export type AlertStatus = Schemas['AlertStatus'];
 export type AlertType = Schemas['AlertType'];
 export type Cashier = Schemas['Cashier'];
 export type CashierPage = Schemas['CashierPage'];

@@ -8,7 +8,7 @@ import { useSessionStore, type SessionEndReason } from '@/store/sessionStore';
 
 import { useServices } from './useServices';
 
-export type SignInFailure = SessionEndReason | 'invalidCredentials' | 'tooManyAttempts' | 'noConnection' | 'server';
+type SignInFailure = SessionEndReason | 'invalidCredentials' | 'tooManyAttempts' | 'noConnection' | 'server';
 
 interface SignIn {
   signIn: (credentials: Credentials) => void;

@@ -6,7 +6,7 @@ import type { PromptResult } from '@/utils/lockMachine';
 /** The most convenient way that the phone can verify its owner. */
 export type LockMethod = 'faceId' | 'touchId' | 'fingerprint' | 'biometrics' | 'passcode' | 'none';
 
-export interface PromptOptions {
+interface PromptOptions {
   message: string;
   cancelLabel: string;
   allowsPasscode: boolean;

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { useSessionStore } from './sessionStore';
 
-export interface PendingReview {
+interface PendingReview {
   userId: string;
   alertId: string;
   reviewedAt: string;

@@ -11,7 +11,7 @@ import { createTaskQueue } from '@/utils/taskQueue';
 
 import { showToast } from './toastStore';
 
-export interface PushSettings {
+interface PushSettings {
   /** The master switch. Turning it off mutes every type and keeps `mutedTypes`. */
   isEnabled: boolean;
   mutedTypes: AlertType[];

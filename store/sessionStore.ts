@@ -15,5 +15,5 @@ interface SessionState {
   endReason: SessionEndReason | null;
 }
 
-/** Changed only by `session/lifecycle.ts`. */
+/** Only `session/lifecycle.ts` changes `session` and `endReason`. */
 export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null, endReason: null }));

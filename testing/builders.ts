@@ -19,8 +19,8 @@ export const TRANSACTION_ID = 'transaction-1';
 
 const STORE_NAME = 'Lakeview #114';
 
-function createBuilder<Record>(getDefaults: () => Record) {
-  return (overrides: Partial<Record> = {}): Record => ({ ...getDefaults(), ...overrides });
+function createBuilder<Fixture>(getDefaults: () => Fixture) {
+  return (overrides: Partial<Fixture> = {}): Fixture => ({ ...getDefaults(), ...overrides });
 }
 
 export const buildStore = createBuilder<Store>(() => ({

@@ -23,7 +23,3 @@ export function mockCashierStats(items: CashierStats[]) {
   const amounts = [{ currency: 'USD', amount_cents: 231800 }];
   mockApi.onGet('/cashiers/stats').reply(200, { items, next_cursor: null, alert_count: 1212, amounts });
 }
-
-export function getCashierStatsRequests() {
-  return mockApi.history.get.filter(({ url }) => url === '/cashiers/stats').map(({ params }) => params);
-}

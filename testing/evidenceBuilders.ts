@@ -23,12 +23,3 @@ export function buildEvidencePackage(overrides: Partial<EvidencePackage> = {}): 
     ...overrides,
   };
 }
-
-export function buildSharingService() {
-  return {
-    shareLink: jest.fn().mockResolvedValue(undefined),
-    downloadFile: jest.fn().mockResolvedValue('file:///cache/evidence.zip'),
-    shareZip: jest.fn().mockResolvedValue(undefined),
-    deleteDownloads: jest.fn(),
-  };
-}

@@ -25,6 +25,11 @@ export function buildFakeServices() {
       setItem: async (key, value) => void secrets.set(key, value),
       removeItem: async (key) => void secrets.delete(key),
     },
-    sharing: { deleteDownloads: jest.fn() },
+    sharing: {
+      shareLink: mockAsync(),
+      downloadFile: mockAsync('file:///cache/evidence.zip'),
+      shareZip: mockAsync(),
+      deleteDownloads: jest.fn(),
+    },
   };
 }

@@ -36,10 +36,6 @@ export function mockFeedApi(firstPage: AlertPage, account = buildAccount()) {
   mockApi.onGet('/alerts/count').reply(200, { count: firstPage.items.length, no_video_count: 0, is_capped: false });
 }
 
-export function listRequestParams(url: string) {
-  return mockApi.history.get.filter((request) => request.url === url).map((request) => request.params);
-}
-
 export function renderTab(component: ComponentType, services?: Partial<DeviceServices>) {
   return renderWithProviders(
     <Stack.Navigator screenOptions={{ headerShown: false }}>

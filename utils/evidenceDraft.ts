@@ -15,7 +15,7 @@ export interface EvidenceDraft {
   expiresInDays: EvidencePackageInput['expires_in_days'];
 }
 
-export type EvidenceDraftErrors = Record<'title' | 'note' | 'clips', boolean>;
+type EvidenceDraftErrors = Record<'title' | 'note' | 'clips', boolean>;
 
 export const DEFAULT_EVIDENCE_DRAFT: EvidenceDraft = {
   packageId: null,

@@ -1,4 +1,4 @@
-export const LOCK_TIMEOUT_MS = 30_000;
+const LOCK_TIMEOUT_MS = 30_000;
 const CLOCK_TOLERANCE_MS = 2000;
 const MAX_FAILURE_COUNT = 3;
 

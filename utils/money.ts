@@ -1,5 +1,5 @@
 const LOCALE = 'en-US';
-const DEFAULT_MINOR_UNIT_DIGITS = 2;
+export const DEFAULT_MINOR_UNIT_DIGITS = 2;
 
 // ISO 4217 exponents other than 2. Intl reports display digits instead, which differ by platform (IDR, HUF, IQD).
 const CURRENCIES_BY_MINOR_UNIT_DIGITS: [number, string[]][] = [

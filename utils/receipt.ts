@@ -16,7 +16,7 @@ export interface ReceiptRow {
   alertType?: AlertType;
 }
 
-export function getLineDescription(line: ReceiptLine): string {
+function getLineDescription(line: ReceiptLine): string {
   return line.description.trim() || i18n.t('transaction.receipt.unnamedItem');
 }
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setFilters, useFilterStore } from '@/store/filterStore';
 import { buildAccount, buildStore } from '@/testing/builders';
-import { buildCashierStats, getCashierStatsRequests, mockCashierStats } from '@/testing/cashierStats';
-import { mockApi } from '@/testing/mockApi';
+import { buildCashierStats, mockCashierStats } from '@/testing/cashierStats';
+import { listRequestParams, mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { CashierPatternsScreen } from './CashierPatternsScreen';
@@ -48,7 +48,7 @@ it('requests the selected period and type', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Refund' }));
 
   expect(await screen.findByText(/14 refunds/)).toBeOnTheScreen();
-  expect(getCashierStatsRequests().at(-1)).toEqual({ days: 7, type: 'refund', stores: [] });
+  expect(listRequestParams('/cashiers/stats').at(-1)).toEqual({ days: 7, type: 'refund', stores: [] });
 });
 
 it('replaces every feed filter when a cashier is tapped', async () => {
@@ -80,7 +80,7 @@ it('asks a user with more than 100 stores to choose some', async () => {
   fireEvent.press(screen.getByText('Done'));
 
   expect(await screen.findByText('Dana R.')).toBeOnTheScreen();
-  expect(getCashierStatsRequests().at(-1)).toMatchObject({ stores: ['store-0'] });
+  expect(listRequestParams('/cashiers/stats').at(-1)).toMatchObject({ stores: ['store-0'] });
 });
 
 it('shows the empty state when no cashier has a transaction', async () => {

@@ -4,7 +4,8 @@ import type { EvidencePackage } from '@/api/types';
 import { useLockStore } from '@/store/lockStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { CST, TRANSACTION_ID } from '@/testing/builders';
-import { buildEvidencePackage, buildSharingService } from '@/testing/evidenceBuilders';
+import { buildEvidencePackage } from '@/testing/evidenceBuilders';
+import { buildFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -24,7 +25,7 @@ const { id: PACKAGE_ID, url: PACKAGE_URL } = buildEvidencePackage();
 const DOWNLOADED = { last_downloaded_at: '2099-01-12T18:00:00Z', last_downloaded_at_zone: CST };
 
 function renderScreen(items: EvidencePackage[] = [buildEvidencePackage()]) {
-  const sharing = buildSharingService();
+  const { sharing } = buildFakeServices();
   useSessionStore.setState({ session: { token: 'session-token', userId: 'user-1' } });
   mockApi.onGet('/evidence').reply(200, { items, next_cursor: null });
   renderWithProviders(<EvidenceScreen />, { sharing });

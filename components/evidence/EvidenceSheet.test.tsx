@@ -4,7 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 
 import type { Clip } from '@/api/types';
 import { buildClip, buildTransaction, TRANSACTION_ID } from '@/testing/builders';
-import { buildEvidencePackage, buildSharingService } from '@/testing/evidenceBuilders';
+import { buildEvidencePackage } from '@/testing/evidenceBuilders';
+import { buildFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -17,7 +18,7 @@ const CREATED_PACKAGE = buildEvidencePackage();
 const ENTRANCE_CLIP = buildClip({ id: 'clip-2', camera_label: 'Entrance' });
 
 function renderSheet(clips: Clip[] = [buildClip(), ENTRANCE_CLIP]) {
-  const sharing = buildSharingService();
+  const { sharing } = buildFakeServices();
   const buildSheet = (isVisible: boolean) => (
     <EvidenceSheet
       transaction={buildTransaction({ clips })}

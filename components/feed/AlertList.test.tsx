@@ -7,16 +7,9 @@ import { transactionKeys } from '@/api/transactions';
 import { LONG_BACKGROUND_MS } from '@/hooks/feed/useFeedCatchUp';
 import { setFilters } from '@/store/filterStore';
 import { buildTransaction } from '@/testing/builders';
-import { mockApi } from '@/testing/mockApi';
+import { listRequestParams, mockApi } from '@/testing/mockApi';
 import { buildEvent } from '@/testing/mockEventStream';
-import {
-  buildAlertPage,
-  buildNamedAlert,
-  listRequestParams,
-  mockFeedApi,
-  queryPill,
-  renderFeed,
-} from '@/testing/renderFeed';
+import { buildAlertPage, buildNamedAlert, mockFeedApi, queryPill, renderFeed } from '@/testing/renderFeed';
 import { DEFAULT_FILTERS } from '@/utils/feed/filters';
 
 const listedAlert = buildNamedAlert('Listed');

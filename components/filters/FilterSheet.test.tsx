@@ -6,8 +6,8 @@ import { setFilters, useFilterStore } from '@/store/filterStore';
 import { useLockStore } from '@/store/lockStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildAccount, buildStore } from '@/testing/builders';
-import { mockApi } from '@/testing/mockApi';
-import { buildAlertPage, listRequestParams, mockFeedApi, renderFeed } from '@/testing/renderFeed';
+import { listRequestParams, mockApi } from '@/testing/mockApi';
+import { buildAlertPage, mockFeedApi, renderFeed } from '@/testing/renderFeed';
 import { DEFAULT_FILTERS } from '@/utils/feed/filters';
 
 const cashier = { id: 'cashier-2', name: 'José Núñez', pos_code: '0522', store_id: 'store-1', store_name: 'Elm & 5th' };

@@ -7,7 +7,7 @@ export const FRAMES_PER_SECOND = 12;
 const NEAR_PLANE_METRES = 0.2;
 
 export type Camera = { label: string; position: Vector; target: Vector; focalLengthPixels: number };
-export type ScreenPoint = { x: number; y: number; pixelsPerMetre: number };
+type ScreenPoint = { x: number; y: number; pixelsPerMetre: number };
 
 export function projectPoint(camera: Camera, point: Vector): ScreenPoint {
   const forward = normalize(subtract(camera.target, camera.position));

@@ -6,7 +6,7 @@ export type Prism = { kind: 'prism'; points: Vector[]; height: number; color: st
 export type Capsule = { kind: 'capsule'; points: Vector[]; radius: number; color: string };
 /** The half of a sphere that `axis` points to. `points` holds the centre. */
 export type Hemisphere = { kind: 'hemisphere'; points: Vector[]; radius: number; axis: Vector; color: string };
-export type Shape = Prism | Capsule | Hemisphere;
+type Shape = Prism | Capsule | Hemisphere;
 
 /** Shapes that are painted in array order, and depth-sorted as one unit. */
 export type Model = Shape[];

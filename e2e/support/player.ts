@@ -29,16 +29,12 @@ export async function watchClip(page: Page) {
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
 }
 
-export async function pauseClip(page: Page) {
-  await page.getByRole('button', { name: 'Pause' }).click();
-}
-
 /** Signs in, and ends in the paused player of the feed's first alert. */
 export async function openPausedPlayer(page: Page, user: TestUser) {
   await signIn(page, user);
   await openAlert(page);
   await watchClip(page);
-  await pauseClip(page);
+  await page.getByRole('button', { name: 'Pause' }).click();
 }
 
 export function getHighlightedRow(page: Page) {

@@ -11,7 +11,7 @@ import { queryClient } from '@/api/queryClient';
 import type { AlertPage } from '@/api/types';
 import type { FeedFilters } from '@/utils/feed/filters';
 
-export type FeedQuery = UseInfiniteQueryResult<InfiniteData<AlertPage>>;
+type FeedQuery = UseInfiniteQueryResult<InfiniteData<AlertPage>>;
 type FeedOptions = UseInfiniteQueryOptions<
   AlertPage,
   Error,

@@ -31,7 +31,7 @@ export function useReviewQueue(transactionId: string): ReviewQueue {
   const { data, isPending, hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = useAlertFeed(filters);
   const totals = useAlertCount(filters);
 
-  const loaded = useMemo(() => {
+  const loadedRows = useMemo(() => {
     const isQueued = (alert: Alert): boolean => filters.view === 'all' || alert.status === 'new';
     const alerts = flattenPages(data);
     const queuedAlerts = alerts.filter(isQueued);
@@ -40,7 +40,7 @@ export function useReviewQueue(transactionId: string): ReviewQueue {
     return { readyCount, noVideoCount: queuedAlerts.length - readyCount, remainingAlerts };
   }, [data, filters.view, transactionId]);
 
-  const nextAlert = loaded.remainingAlerts[0];
+  const nextAlert = loadedRows.remainingAlerts[0];
   const needsNextPage = nextAlert === undefined && hasNextPage;
   useEffect(() => {
     if (!needsNextPage || fetchStatus !== 'idle') return undefined;
@@ -51,13 +51,13 @@ export function useReviewQueue(transactionId: string): ReviewQueue {
   // The server's totals cover the loaded rows, the unloaded pages, and the new alerts that precede the first row.
   const serverCounts = hasNextPage ? totals : undefined;
   const unloadedCount = serverCounts
-    ? Math.max(serverCounts.count - serverCounts.no_video_count - loaded.readyCount - newAlertCount, 0)
+    ? Math.max(serverCounts.count - serverCounts.no_video_count - loadedRows.readyCount - newAlertCount, 0)
     : 0;
   return {
     nextAlert,
     isLoading: isPending || needsNextPage,
-    remainingCount: loaded.remainingAlerts.length + unloadedCount,
+    remainingCount: loadedRows.remainingAlerts.length + unloadedCount,
     isCountCapped: hasNextPage && (totals?.is_capped ?? true),
-    noVideoCount: serverCounts?.no_video_count ?? loaded.noVideoCount,
+    noVideoCount: serverCounts?.no_video_count ?? loadedRows.noVideoCount,
   };
 }

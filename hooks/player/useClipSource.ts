@@ -21,7 +21,7 @@ interface ClipSource {
   retry: () => void;
 }
 
-/** Provides a valid playback URL for a ready clip, and works out why its video failed. */
+/** Provides a valid playback URL for a ready clip, and classifies the failures of its video. */
 export function useClipSource(clipId: string): ClipSource {
   const [videoFailure, setVideoFailure] = useState<{ signedAtMs: number; cause: ClipFailure }>();
   const lastErrorAtMs = useRef(0);

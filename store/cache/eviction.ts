@@ -4,11 +4,13 @@ import { Image } from 'expo-image';
 import { accountKey } from '@/api/account';
 import { alertKeys } from '@/api/alerts';
 import { getErrorCode } from '@/api/errors';
+import { evidenceKey } from '@/api/evidence';
 import { flattenPages, mapPageItems } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
+import { reviewKeys } from '@/api/reviews';
 import type { Account, Alert } from '@/api/types';
 
-const LIST_ROOT_KEYS = ['alerts', 'reviews', 'evidence'];
+const LIST_KEYS = [alertKeys.feeds, reviewKeys.all, evidenceKey];
 
 interface StoreRecord {
   store_id: string;
@@ -31,7 +33,7 @@ export async function clearImageCache(): Promise<void> {
 
 function evictStores(storeIds: Set<string>): void {
   const belongsToLostStore = (record?: StoreRecord): boolean => record !== undefined && storeIds.has(record.store_id);
-  for (const rootKey of LIST_ROOT_KEYS) removeListItems([rootKey], belongsToLostStore);
+  for (const queryKey of LIST_KEYS) removeListItems(queryKey, belongsToLostStore);
   // An open detail refetches after the reset, and its 404 shows the access message.
   void queryClient.resetQueries({
     predicate: ({ state }) => belongsToLostStore(state.data as StoreRecord | undefined),

@@ -9,7 +9,7 @@ import { DEFAULT_FILTERS } from '@/utils/feed/filters';
 
 const OFFLINE_ROW_COUNT = 200;
 
-/** How many queries are kept for each root key. When storage runs short, later roots are dropped first. */
+/** How many queries are kept for each root key. At the storage size limit, later roots are dropped first. */
 export const QUERY_LIMITS = {
   account: 1,
   alertCount: 12,

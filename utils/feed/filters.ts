@@ -20,7 +20,7 @@ export interface FeedFilters {
 export type FilterParams = QueryParams<'countAlerts'>;
 
 /** The fields that the filters test, which both feed rows and stream events have. */
-export type FilterableAlert = StreamAlert & { store_id: string };
+type FilterableAlert = StreamAlert & { store_id: string };
 
 export const DEFAULT_FILTERS: FeedFilters = {
   view: 'all',
@@ -34,8 +34,8 @@ export const DEFAULT_FILTERS: FeedFilters = {
 /** Counts the fields of the filter sheet that differ from their defaults. */
 export function countActiveFilters({ types, cashier, storeIds, dates, minAmountCents }: FeedFilters): number {
   const hasDefaultDates = dates.preset === DEFAULT_FILTERS.dates.preset;
-  return [types.length > 0, cashier !== null, storeIds.length > 0, !hasDefaultDates, minAmountCents > 0].filter(Boolean)
-    .length;
+  const activeFlags = [types.length > 0, cashier !== null, storeIds.length > 0, !hasDefaultDates, minAmountCents > 0];
+  return activeFlags.filter(Boolean).length;
 }
 
 export function toFilterParams(filters: FeedFilters, stores: Store[]): FilterParams {

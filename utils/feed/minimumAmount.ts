@@ -1,7 +1,5 @@
 import type { Store } from '@/api/types';
-import { formatAmount, getMinorUnitDigits } from '@/utils/money';
-
-const DEFAULT_MINOR_UNIT_DIGITS = 2;
+import { DEFAULT_MINOR_UNIT_DIGITS, formatAmount, getMinorUnitDigits } from '@/utils/money';
 
 /** Returns the distinct currencies of the stores in `storeIds`, or of all `stores` when it is empty. */
 export function listCurrencies(stores: Store[], storeIds: string[]): string[] {

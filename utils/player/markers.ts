@@ -9,7 +9,7 @@ const MIN_ACTIVE_SECONDS = 1.5;
 /** Video players round a seek target to their own time base. */
 const SEEK_TOLERANCE_SECONDS = 0.05;
 
-export interface MarkerOffset {
+interface MarkerOffset {
   offsetSeconds: number;
   isClamped: boolean;
 }

@@ -4,7 +4,7 @@ type Point = { x: number; y: number };
 type Size = { width: number; height: number };
 
 /** A scale about the centre of the view, followed by a translation. */
-export type Zoom = Point & { scale: number };
+type Zoom = Point & { scale: number };
 
 export const IDENTITY_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
 
