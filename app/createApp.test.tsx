@@ -2,8 +2,12 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Font from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { useLockStore } from '@/store/lockStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildFakeServices } from '@/testing/fakeServices';
+import { mockApi } from '@/testing/mockApi';
+import { buildVoidedSale } from '@/testing/playerBuilders';
+import { serveTransactions } from '@/testing/renderTransactionScreens';
 
 import { createApp } from './createApp';
 
@@ -44,4 +48,20 @@ it('sets portrait each time the root component mounts', async () => {
   await act(async () => screen.rerender(<App key="secondActivity" />));
 
   expect(services.orientation.setOrientation.mock.calls.flat()).toEqual(['portrait', 'portrait']);
+});
+
+it('opens a notification that was tapped while signed out once, after the sign-in', async () => {
+  const sale = buildVoidedSale();
+  serveTransactions(sale);
+  mockApi.onGet('/alerts/alert-1').reply(200, sale.alerts[0]);
+  const { services } = await launchApp();
+  const [emitTap] = services.push.onTap.mock.lastCall;
+
+  act(() => emitTap({ alertId: 'alert-1' }));
+  await act(async () => {
+    useLockStore.setState({ isEnabled: false });
+    useSessionStore.setState({ session: { token: 'token', userId: 'user-1' } });
+  });
+
+  expect(await screen.findAllByText('1 × Carton', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import 'react-native-worklets';
 
 import { queryClient } from '@/api/queryClient';
 import '@/locales/i18n';
@@ -26,6 +27,10 @@ queryClient.setDefaultOptions({
 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 10_000 });
+
+// FlashList updates its state in animation frames. This wraps the function that the worklets mock installs on import.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((timeMs) => act(() => void callback(timeMs)));
 
 afterEach(async () => {
   cleanup();
