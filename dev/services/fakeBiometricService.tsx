@@ -4,7 +4,6 @@ import { showSystemDialog } from '@/dev/system/SystemDialog';
 import type { BiometricService, LockMethod } from '@/services/biometricService';
 import type { PromptResult } from '@/utils/lockMachine';
 
-
 const METHOD_KEY = 'fakeBiometricService:method';
 
 export const METHOD_TITLES: Record<LockMethod, string> = {
