@@ -49,6 +49,16 @@ func TestMalformedLinkShowsUnavailablePage(t *testing.T) {
 	}
 }
 
+func TestLinkWithTrailingSlashOpensPage(t *testing.T) {
+	t.Parallel()
+	s := startScenario(t)
+
+	response := s.recipient.Get(t, s.createLink(t)+"/")
+
+	require.Equal(t, http.StatusOK, response.StatusCode)
+	require.Contains(t, response.Body, "Download everything")
+}
+
 func TestEveryPublicResponseHasPrivacyHeaders(t *testing.T) {
 	t.Parallel()
 	s := startScenario(t)

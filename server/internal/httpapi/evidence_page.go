@@ -39,6 +39,7 @@ func (s *server) mountEvidencePage(root chi.Router) {
 
 		shortRoutes := router.With(limitDuration, middleware.Compress(gzip.BestSpeed, "text/html"))
 		shortRoutes.Get("/{token}", s.newLinkHandler(s.serveEvidencePage))
+		shortRoutes.Get("/{token}/", s.newLinkHandler(redirectToEvidencePage))
 		shortRoutes.Get("/{token}/media-urls", s.newLinkHandler(s.serveMediaURLs))
 		shortRoutes.With(limitRate).Post("/{token}/opens", s.newLinkHandler(s.recordOpen))
 	})
@@ -58,6 +59,13 @@ func (s *server) serveEvidencePage(w http.ResponseWriter, r *http.Request, archi
 		return err
 	}
 	writeContent(w, http.StatusOK, page.ContentType, document)
+	return nil
+}
+
+// redirectToEvidencePage removes a trailing slash, which would break the page's relative URLs.
+func redirectToEvidencePage(w http.ResponseWriter, r *http.Request, _ *evidence.Archive) error {
+	w.Header().Set("Location", "../"+chi.URLParam(r, "token"))
+	w.WriteHeader(http.StatusFound)
 	return nil
 }
 
