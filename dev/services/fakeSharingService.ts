@@ -1,11 +1,22 @@
 import type { SharingService } from '@/services/sharingService';
-import { showToast } from '@/store/toastStore';
+
+import { showSystemDialog } from '../system/SystemDialog';
 
 const fileNamesByUri = new Map<string, string>();
 
-/** A browser has no share sheet, so a link appears in a toast and a ZIP goes to the downloads directory. */
+/** A browser has no share sheet, so a link appears in a dialog and a ZIP goes to the downloads directory. */
 export const fakeSharingService: SharingService = {
-  shareLink: async (url) => showToast(`Share sheet: ${url}`, 'primary'),
+  async shareLink(url) {
+    const shouldOpen = await showSystemDialog({
+      title: 'Share link',
+      message: url,
+      choices: [
+        { label: 'Open as the recipient', result: true },
+        { label: 'Done', result: false },
+      ],
+    });
+    if (shouldOpen) window.open(url, '_blank', 'noopener');
+  },
 
   async downloadFile({ url, headers, fileName }) {
     const response = await fetch(url, { headers });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   panel: { width: 284, gap: 8, padding: 14, borderRadius: 32, boxShadow: '0px 16px 48px rgba(0, 0, 0, 0.25)' },
   header: { alignItems: 'center', gap: 6, padding: 10 },
   title: { fontSize: 17, fontWeight: '600', textAlign: 'center' },
-  message: { fontSize: 14, lineHeight: 19, textAlign: 'center' },
+  message: { maxWidth: '100%', fontSize: 14, lineHeight: 19, textAlign: 'center' },
   button: { alignItems: 'center', justifyContent: 'center', height: 46, borderRadius: 23 },
   buttonLabel: { fontSize: 16, fontWeight: '600' },
 });
