@@ -6,5 +6,5 @@ const rootConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"..
 module.exports = {
   ...rootConfig,
   platforms: [...rootConfig.platforms, 'web'],
-  web: { favicon: '../assets/images/logo.png' },
+  web: { favicon: require.resolve('../assets/images/logo.png') },
 };
